@@ -1,0 +1,49 @@
+import { formatSteps, type Fraction, roundToSteps } from './fraction';
+import type { Rounding } from './model';
+
+/** In ascending order. A band runs from its `floor` up to, and excluding, the next band's. */
+export const BANDS = [
+  { key: 'firstTurns', name: 'First Turns', floor: 0 },
+  { key: 'parkRegular', name: 'Park Regular', floor: 20 },
+  { key: 'styledRider', name: 'Styled Rider', floor: 40 },
+  { key: 'ripper', name: 'Ripper', floor: 60 },
+  { key: 'signature', name: 'Signature', floor: 80 },
+] as const;
+
+export const BAND_WIDTH = 20;
+
+export type Band = (typeof BANDS)[number];
+
+export type BandProgress = {
+  band: Band;
+  scoreLabel: string;
+  gaugeLabel: string;
+  /** In [0, 1]. */
+  gaugeFill: number;
+};
+
+export function hasReachedBand(score: Fraction, band: Band): boolean {
+  return score.numerator >= band.floor * score.denominator;
+}
+
+export function calculateBandProgress(score: Fraction, rounding: Rounding): BandProgress {
+  const band = BANDS.findLast((candidate) => hasReachedBand(score, candidate)) ?? BANDS[0];
+  const nextBand = BANDS.find((candidate) => !hasReachedBand(score, candidate));
+  const scoreSteps = roundToSteps(score, rounding);
+  if (!nextBand) {
+    const scoreLabel = formatSteps(scoreSteps, rounding);
+    return { band, scoreLabel, gaugeLabel: 'Top band', gaugeFill: 1 };
+  }
+
+  // The displayed score stays one step below a threshold that the exact score has not reached.
+  const thresholdSteps = nextBand.floor * 10 ** rounding;
+  const displayedSteps = Math.min(scoreSteps, thresholdSteps - 1);
+  const remainingPoints = formatSteps(thresholdSteps - displayedSteps, rounding);
+  const unit = remainingPoints === '1' ? 'point' : 'points';
+  return {
+    band,
+    scoreLabel: formatSteps(displayedSteps, rounding),
+    gaugeLabel: `${remainingPoints} ${unit} to ${nextBand.name}`,
+    gaugeFill: (score.numerator / score.denominator - band.floor) / BAND_WIDTH,
+  };
+}

@@ -1,0 +1,2 @@
+/** The database was written by a later release than this one. */
+export class NewerSchemaError extends Error {}
