@@ -1,0 +1,79 @@
+import { type MilestoneRecord, replayMilestones, type ReplaySession } from '../domain/milestones';
+import type { IsoDate } from '../domain/model';
+import { type DateRange, getSeasonOfDate, listSeasonsOfDates } from '../domain/season';
+import type { SqlRow } from './connection';
+import { getPreferences } from './preferences';
+import { getSeasonTotals } from './season-totals';
+import { listSessionDates } from './session-dates';
+import type { Reader, Transaction } from './transaction';
+
+export function listMilestoneRecords(reader: Reader): Promise<MilestoneRecord[]> {
+  return reader.selectAll('SELECT seasonStartYear, key, achievedAt FROM milestoneRecord');
+}
+
+async function listReplaySessions(reader: Reader, range: DateRange): Promise<ReplaySession[]> {
+  const sessionRows = await reader.selectAll<
+    Omit<ReplaySession, 'attempts'> & { sequence: number }
+  >(
+    `SELECT sequence, date, spotId,
+       (SELECT createdAt FROM attempt
+        WHERE sessionDate = session.date AND sessionSequence = session.sequence
+        ORDER BY sequence DESC LIMIT 1) AS lastAttemptAt
+     FROM session WHERE date >= ? AND date < ? ORDER BY date, sequence`,
+    [range.startDate, range.endDate],
+  );
+  const sessions: ReplaySession[] = [];
+  for (const session of sessionRows) {
+    const attemptRows = await reader.selectAll<SqlRow<ReplaySession['attempts'][number]>>(
+      `SELECT trickId, featureId, landed FROM attempt
+       WHERE sessionDate = ? AND sessionSequence = ? ORDER BY sequence`,
+      [session.date, session.sequence],
+    );
+    const attempts = attemptRows.map((row) => ({ ...row, landed: row.landed === 1 }));
+    sessions.push({ ...session, attempts });
+  }
+  return sessions;
+}
+
+/**
+ * Call after adding a session or attempts on `date`. Replays the season from that date, and only
+ * adds records or makes them earlier.
+ */
+export async function advanceMilestones(transaction: Transaction, date: IsoDate): Promise<void> {
+  const { seasonStartMonth } = await getPreferences(transaction);
+  const { startYear, startDate, endDate } = getSeasonOfDate(date, seasonStartMonth);
+  const achievedDates = replayMilestones(
+    await getSeasonTotals(transaction, { startDate, endDate: date }),
+    await listReplaySessions(transaction, { startDate: date, endDate }),
+  );
+  await transaction.execute(
+    // SQLite's grammar needs the WHERE clause to tell ON CONFLICT from a join constraint.
+    `INSERT INTO milestoneRecord (seasonStartYear, key, achievedAt)
+     SELECT ?, key, value FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET achievedAt = excluded.achievedAt
+       WHERE excluded.achievedAt < achievedAt`,
+    [startYear, JSON.stringify(Object.fromEntries(achievedDates))],
+  );
+}
+
+/**
+ * Call after a deletion, or an edit of a value that the replay reads. Replaces the records of the
+ * seasons that contain `dates`.
+ */
+export async function recalculateMilestones(
+  transaction: Transaction,
+  dates: IsoDate[],
+): Promise<void> {
+  const { seasonStartMonth } = await getPreferences(transaction);
+  for (const season of listSeasonsOfDates(dates, seasonStartMonth)) {
+    await transaction.execute('DELETE FROM milestoneRecord WHERE seasonStartYear = ?', [
+      season.startYear,
+    ]);
+    await advanceMilestones(transaction, season.startDate);
+  }
+}
+
+export async function recalculateAllMilestones(transaction: Transaction): Promise<void> {
+  await transaction.execute('DELETE FROM milestoneRecord');
+  await recalculateMilestones(transaction, await listSessionDates(transaction));
+}
