@@ -1,0 +1,71 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING, TOUCH_TARGET } from '../theme/dimensions';
+import { useColors } from '../theme/use-colors';
+import { Row } from './flex';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+/** A longer title uses a smaller font, so that the header leaves room for the screen. */
+const MAX_LARGE_TITLE_LENGTH = 14;
+
+type ScreenHeaderProps = {
+  title: string;
+  subtitle?: string;
+  /** Makes the title a button. */
+  titleAction?: { accessibilityHint: string; onPress: () => void };
+  /** The controls at the trailing edge. */
+  children?: ReactNode;
+};
+
+/** The large title of a screen without a native stack header. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  titleAction,
+  children,
+}: ScreenHeaderProps): ReactNode {
+  const colors = useColors();
+  const titleContent = (
+    <>
+      <Row gap="xs">
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+        {titleAction && <ChevronDown size={20} color={colors.secondaryText} />}
+      </Row>
+      {subtitle ? (
+        <Text variant="caption" color="secondaryText">
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
+  return (
+    <Row gap="sm" wrap style={styles.header}>
+      {titleAction ? (
+        <Touchable
+          {...titleAction}
+          accessibilityLabel={subtitle ? `${title}, ${subtitle}` : title}
+          style={styles.title}
+        >
+          {titleContent}
+        </Touchable>
+      ) : (
+        <View style={styles.title}>{titleContent}</View>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  title: { flexGrow: 1, flexBasis: 110, minHeight: TOUCH_TARGET.regular, justifyContent: 'center' },
+});

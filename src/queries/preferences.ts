@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+
+import { getPreferences } from '../database/preferences';
+import type { Preferences } from '../domain/model';
+import { useDatabase } from './database-context';
+import type { Query } from './use-database-query';
+
+export const PreferencesContext = createContext<Preferences | null>(null);
+
+/** The source of `PreferencesContext`. It runs above the navigator, whichever screen has focus. */
+export function usePreferencesQuery(): Query<Preferences> {
+  const database = useDatabase();
+  return useQuery({ queryKey: ['preferences'], queryFn: () => database.read(getPreferences) });
+}
+
+/** The committed preferences, which are loaded before any screen renders. */
+export function usePreferences(): Preferences {
+  const preferences = use(PreferencesContext);
+  if (!preferences) throw new Error('usePreferences was called outside PreferencesContext');
+  return preferences;
+}

@@ -1,0 +1,36 @@
+import {
+  createTrick,
+  deleteTrick,
+  getTrickAttemptStats,
+  listTricks,
+  listTrickStats,
+  type TrickStats,
+  updateTrick,
+} from '../database/tricks';
+import type { AttemptStats, Trick, TrickProperties } from '../domain/model';
+import { type Mutation, useDatabaseMutation } from './use-database-mutation';
+import { type Query, useDatabaseQuery, useLazyDatabaseQuery } from './use-database-query';
+
+export function useTricks(): Query<Trick[]> {
+  return useDatabaseQuery(['tricks'], listTricks);
+}
+
+export function useTrickStats(): Query<TrickStats[]> {
+  return useDatabaseQuery(['trickStats'], listTrickStats);
+}
+
+export function useGetTrickAttemptStats(): Mutation<string, AttemptStats> {
+  return useLazyDatabaseQuery(getTrickAttemptStats);
+}
+
+export function useCreateTrick(): Mutation<TrickProperties, string> {
+  return useDatabaseMutation(createTrick);
+}
+
+export function useUpdateTrick(): Mutation<TrickProperties & { id: string }> {
+  return useDatabaseMutation(updateTrick);
+}
+
+export function useDeleteTrick(): Mutation<string> {
+  return useDatabaseMutation(deleteTrick);
+}
