@@ -1,0 +1,28 @@
+// Installs crypto.getRandomValues, which uuid needs and Hermes lacks.
+import 'react-native-get-random-values';
+
+import { registerRootComponent } from 'expo';
+import { lazy } from 'react';
+
+import { copyText } from './src/native/clipboard';
+import { showConfirmation } from './src/native/confirmation';
+import { DatePicker } from './src/native/date-picker';
+import { playHaptic } from './src/native/haptics';
+import { openConnection } from './src/native/sqlite';
+import { showToast } from './src/native/toast';
+import { Root } from './src/root';
+import type { Services } from './src/services/services';
+
+const services: Services = {
+  openConnection,
+  getCurrentTime: () => new Date(),
+  showToast,
+  showConfirmation,
+  copyText,
+  playHaptic,
+  DatePicker,
+  // Lazy, so that echarts is not evaluated at start-up.
+  ChartRenderer: lazy(() => import('./src/native/chart-renderer')),
+};
+
+registerRootComponent(() => <Root services={services} />);

@@ -1,0 +1,1 @@
+export { TricksScreen as default } from '../../screens/tricks/tricks-screen';

@@ -1,0 +1,1 @@
+export { FeatureFormScreen as default } from '../screens/feature-form/feature-form-screen';

@@ -1,0 +1,1 @@
+export { FeatureSheetScreen as default } from '../../screens/feature-sheet/feature-sheet-screen';

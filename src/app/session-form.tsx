@@ -1,0 +1,1 @@
+export { SessionFormScreen as default } from '../screens/session-form/session-form-screen';

@@ -1,0 +1,1 @@
+export { SpotFormScreen as default } from '../screens/spot-form/spot-form-screen';

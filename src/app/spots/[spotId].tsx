@@ -1,0 +1,1 @@
+export { ParkMapScreen as default } from '../../screens/park-map/park-map-screen';

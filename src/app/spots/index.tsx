@@ -1,0 +1,1 @@
+export { SpotLibraryScreen as default } from '../../screens/spot-library/spot-library-screen';

@@ -1,0 +1,1 @@
+export { TrickFormScreen as default } from '../screens/trick-form/trick-form-screen';

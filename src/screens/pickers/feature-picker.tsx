@@ -1,0 +1,39 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+
+import { Divider } from '../../components/divider';
+import { FeatureRow } from '../../components/feature/feature-row';
+import { QueryContent } from '../../components/query-content';
+import type { Feature } from '../../domain/model';
+import { useSpotFeatures } from '../../queries/features';
+import { SPACING } from '../../theme/dimensions';
+import { NoFeaturesState } from '../feature-list/no-features-state';
+
+type FeaturePickerProps = {
+  spotId: string;
+  onSelect: (feature: Feature) => void;
+  /** Closes the surrounding `PickerModal`, which would otherwise cover the feature form. */
+  onClose: () => void;
+};
+
+/** The features on the spot's map, from top to bottom. Render it inside a `PickerModal`. */
+export function FeaturePicker({ spotId, onSelect, onClose }: FeaturePickerProps): ReactNode {
+  return (
+    <QueryContent query={useSpotFeatures(spotId)}>
+      {(features) => {
+        const mapFeatures = features.filter((feature) => feature.retiredAt === null);
+        if (mapFeatures.length === 0)
+          return <NoFeaturesState spotId={spotId} onNavigate={onClose} />;
+        return (
+          <FlashList
+            data={mapFeatures}
+            keyExtractor={(feature) => feature.id}
+            renderItem={({ item }) => <FeatureRow feature={item} onPress={() => onSelect(item)} />}
+            ItemSeparatorComponent={Divider}
+            contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
+          />
+        );
+      }}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import { router, Stack } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { type ReactNode, useState } from 'react';
+
+import { ActionBar } from '../../components/action-bar';
+import { Button } from '../../components/button';
+import { EmptyState } from '../../components/empty-state';
+import { QueryContent } from '../../components/query-content';
+import { useSessionSummaries } from '../../queries/sessions';
+import { SPACING } from '../../theme/dimensions';
+import { SessionCard } from './session-card';
+
+const PAGE_SIZE = 50;
+
+const NEW_SESSION_ACTION = {
+  label: 'New session',
+  onPress: () => router.navigate('/session-form'),
+};
+
+export function SessionsScreen(): ReactNode {
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  return (
+    <>
+      <Stack.Screen options={{ title: 'Sessions' }} />
+      <QueryContent query={useSessionSummaries(limit)}>
+        {(sessions) =>
+          sessions.length === 0 ? (
+            <EmptyState
+              icon={CalendarDays}
+              title="No sessions yet"
+              message="Every day you log shows up here, ready to edit."
+              action={NEW_SESSION_ACTION}
+            />
+          ) : (
+            <>
+              <FlashList
+                data={sessions}
+                keyExtractor={(session) => session.id}
+                renderItem={({ item }) => <SessionCard session={item} />}
+                onEndReached={() => setLimit(sessions.length + PAGE_SIZE)}
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
+              />
+              <ActionBar>
+                <Button {...NEW_SESSION_ACTION} grow />
+              </ActionBar>
+            </>
+          )
+        }
+      </QueryContent>
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '../../components/badge';
+import { Button } from '../../components/button';
+import { Card } from '../../components/card';
+import { Divider } from '../../components/divider';
+import { Row } from '../../components/flex';
+import { ListRow } from '../../components/list-row';
+import { useConfirmDeletion } from '../../components/use-confirm-deletion';
+import type { SpotContentCounts, SpotSummary } from '../../database/spots';
+import type { Rounding } from '../../domain/model';
+import { formatCount } from '../../domain/text';
+import { useActivateSpot, useCountSpotContents, useDeleteSpot } from '../../queries/spots';
+import { SPACING } from '../../theme/dimensions';
+import { formatSpotSummary } from './format-spot-summary';
+
+export function SpotCard({ spot, rounding }: { spot: SpotSummary; rounding: Rounding }): ReactNode {
+  const confirmDeletion = useConfirmDeletion();
+  const activateSpot = useActivateSpot();
+  const countSpotContents = useCountSpotContents();
+  const deleteSpot = useDeleteSpot();
+
+  function confirmSpotDeletion(counts: SpotContentCounts): void {
+    const features = formatCount(counts.featureCount, 'feature');
+    const sessions = formatCount(counts.sessionCount, 'session');
+    const attempts = formatCount(counts.attemptCount, 'attempt');
+    confirmDeletion(`Delete ${spot.name}, its ${features}, ${sessions} and ${attempts}?`, () =>
+      deleteSpot.mutate(spot.id),
+    );
+  }
+
+  const actionProps = {
+    size: 'compact',
+    accessibilityHint: spot.name,
+    style: styles.action,
+  } as const;
+  return (
+    <Card isList>
+      <ListRow
+        title={spot.name}
+        subtitle={formatSpotSummary(spot, rounding)}
+        trailing={spot.isActive ? <Badge label="Active" /> : undefined}
+        onPress={() => router.navigate(`/spots/${spot.id}`)}
+      />
+      <Divider />
+      <Row wrap style={styles.actions}>
+        {!spot.isActive && (
+          <Button
+            {...actionProps}
+            label="Set active"
+            variant="plain"
+            onPress={() => activateSpot.mutate(spot.id)}
+          />
+        )}
+        <Button
+          {...actionProps}
+          label="Rename"
+          variant="plain"
+          onPress={() => router.navigate(`/spot-form?spotId=${spot.id}`)}
+        />
+        <Button
+          {...actionProps}
+          label="Delete"
+          variant="destructive"
+          onPress={() => countSpotContents.mutate(spot.id, { onSuccess: confirmSpotDeletion })}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { marginHorizontal: -SPACING.sm },
+  action: { paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,106 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+
+import { Column } from '../../components/flex';
+import { Text } from '../../components/text';
+import { Touchable } from '../../components/touchable';
+import type { TrickStats } from '../../database/tricks';
+import { formatLandRate, NO_VALUE_LABEL } from '../../domain/fraction';
+import { formatLandingCount } from '../../domain/labels';
+import { usePreferences } from '../../queries/preferences';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/dimensions';
+import { useColors } from '../../theme/use-colors';
+import { DifficultyMeter } from './difficulty-meter';
+
+export const TILE_MARGIN = 5;
+
+export function TrickTile({ trick }: { trick: TrickStats }): ReactNode {
+  const colors = useColors();
+  const { rounding } = usePreferences();
+  const [isFlipped, setIsFlipped] = useRecyclingState(false, [trick.id]);
+  const angle = useDerivedValue(() => withTiming(isFlipped ? 180 : 0));
+  // Each face rotates separately: backfaceVisibility ignores a parent's rotation on a phone.
+  const frontStyle = useAnimatedStyle(() => ({
+    transform: [{ perspective: 800 }, { rotateY: `${angle.get()}deg` }],
+  }));
+  const backStyle = useAnimatedStyle(() => ({
+    transform: [{ perspective: 800 }, { rotateY: `${angle.get() + 180}deg` }],
+  }));
+
+  const landRate = formatLandRate(trick, rounding);
+  const bestMark = trick.bestMark ?? NO_VALUE_LABEL;
+  const faceDescription = isFlipped ? `land rate ${landRate}` : `difficulty ${trick.difficulty}`;
+  return (
+    <View style={styles.tile}>
+      <Touchable
+        accessibilityLabel={`${trick.name}, ${faceDescription}, best mark ${bestMark}`}
+        accessibilityHint="Flips the tile"
+        onPress={() => setIsFlipped(!isFlipped)}
+        style={styles.faces}
+      >
+        <Animated.View
+          aria-hidden={isFlipped}
+          style={[styles.face, { backgroundColor: colors.surface }, frontStyle]}
+        >
+          <Column gap="xs">
+            <Text variant="headline">{trick.name}</Text>
+            <DifficultyMeter difficulty={trick.difficulty} />
+          </Column>
+          <Column>
+            <Text variant="figure">{bestMark}</Text>
+            <Text variant="caption" color="secondaryText">
+              Best mark
+            </Text>
+          </Column>
+        </Animated.View>
+        <Animated.View
+          aria-hidden={!isFlipped}
+          style={[styles.face, styles.back, { backgroundColor: colors.accent }, backStyle]}
+        >
+          <Text variant="headline" color="onAccent">
+            {trick.name}
+          </Text>
+          <Column>
+            <Text variant="title" color="onAccent">
+              {landRate}
+            </Text>
+            <Text variant="small" color="onAccent">
+              {formatLandingCount(trick)}
+            </Text>
+            <Text variant="small" color="onAccent">{`Best mark ${bestMark}`}</Text>
+          </Column>
+        </Animated.View>
+      </Touchable>
+      {isFlipped && (
+        <Touchable
+          accessibilityLabel="Edit"
+          accessibilityHint={trick.name}
+          onPress={() => router.navigate(`/trick-form?trickId=${trick.id}`)}
+          style={styles.link}
+        >
+          <Text variant="label" color="onAccent">
+            Edit ›
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, margin: TILE_MARGIN },
+  faces: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-start' },
+  face: {
+    width: '100%',
+    justifyContent: 'space-between',
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    backfaceVisibility: 'hidden',
+  },
+  // Both faces stay in the layout, so that the tile is as tall as the taller one.
+  back: { marginLeft: '-100%', paddingBottom: TOUCH_TARGET.regular - SPACING.sm },
+  link: { position: 'absolute', left: 0, bottom: 0, paddingHorizontal: SPACING.md },
+});

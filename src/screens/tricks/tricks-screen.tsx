@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '../../components/button';
+import { EmptyState } from '../../components/empty-state';
+import { ChipGroup } from '../../components/form/chip-group';
+import { QueryContent } from '../../components/query-content';
+import { ScreenHeader } from '../../components/screen-header';
+import type { TrickStats } from '../../database/tricks';
+import { sortTricks, TRICK_SORT_KEYS, type TrickSortKey } from '../../domain/trick-sort';
+import { useTrickStats } from '../../queries/tricks';
+import { SPACING } from '../../theme/dimensions';
+import { TILE_MARGIN, TrickTile } from './trick-tile';
+
+const SORT_LABELS: Record<TrickSortKey, string> = {
+  name: 'Name',
+  landRate: 'Land rate',
+  difficulty: 'Difficulty',
+};
+
+/** Above this font scale a name no longer fits in half the screen's width. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+function openTrickForm(): void {
+  router.navigate('/trick-form');
+}
+
+function TrickGrid({ tricks }: { tricks: TrickStats[] }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const [sortKey, setSortKey] = useState<TrickSortKey>('name');
+  return (
+    <>
+      <View style={styles.controls}>
+        <ChipGroup
+          label="Sort by"
+          values={TRICK_SORT_KEYS}
+          selectedValue={sortKey}
+          getLabel={(key) => SORT_LABELS[key]}
+          onSelect={setSortKey}
+        />
+      </View>
+      <FlashList
+        data={sortTricks(tricks, sortKey)}
+        numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
+        keyExtractor={(trick) => trick.id}
+        renderItem={({ item }) => <TrickTile trick={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.grid}
+      />
+    </>
+  );
+}
+
+export function TricksScreen(): ReactNode {
+  return (
+    <>
+      <ScreenHeader title="Tricks" subtitle="All-time · tap a tile to flip it">
+        <Button label="Add trick" variant="tonal" size="compact" onPress={openTrickForm} />
+      </ScreenHeader>
+      <QueryContent query={useTrickStats()}>
+        {(tricks) =>
+          tricks.length === 0 ? (
+            <EmptyState
+              icon={LayoutGrid}
+              title="No tricks yet"
+              message="Every trick you log gets a tile with its land rate and best mark."
+              action={{ label: 'Add your first trick', onPress: openTrickForm }}
+            />
+          ) : (
+            <TrickGrid tricks={tricks} />
+          )
+        }
+      </QueryContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  grid: { paddingHorizontal: SPACING.lg - TILE_MARGIN, paddingBottom: SPACING.md },
+});
