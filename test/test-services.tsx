@@ -1,0 +1,23 @@
+import { TextInput } from 'react-native';
+
+import type { DatePickerProps, Services } from '../src/services/services';
+import type { TestDatabase } from './test-database';
+
+function DatePicker({ onSelect }: DatePickerProps) {
+  return <TextInput accessibilityLabel="Calendar" onChangeText={onSelect} />;
+}
+
+export function createTestServices(database: TestDatabase) {
+  return {
+    openConnection: jest.fn(async () => database.connection),
+    getCurrentTime: database.clock.getCurrentTime,
+    showToast: jest.fn(),
+    showConfirmation: jest.fn(),
+    copyText: jest.fn().mockResolvedValue(undefined),
+    playHaptic: jest.fn(),
+    DatePicker,
+    ChartRenderer: jest.fn().mockReturnValue(null),
+  } satisfies Services;
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
