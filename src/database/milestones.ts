@@ -7,8 +7,29 @@ import { getSeasonTotals } from './season-totals';
 import { listSessionDates } from './session-dates';
 import type { Reader, Transaction } from './transaction';
 
+const SELECT_RECORDS = 'SELECT seasonStartYear, key, achievedAt FROM milestoneRecord';
+
 export function listMilestoneRecords(reader: Reader): Promise<MilestoneRecord[]> {
-  return reader.selectAll('SELECT seasonStartYear, key, achievedAt FROM milestoneRecord');
+  return reader.selectAll(SELECT_RECORDS);
+}
+
+/**
+ * Runs `write`, and returns its result with the records whose season and key are new. The
+ * comparison stays in SQLite, so earlier seasons add no rows to transfer.
+ */
+export async function trackNewMilestones<Result>(
+  transaction: Transaction,
+  write: () => Promise<Result>,
+): Promise<{ result: Result; newRecords: MilestoneRecord[] }> {
+  const { priorIdsJson } = await transaction.selectOne<{ priorIdsJson: string }>(
+    'SELECT json_group_array(seasonStartYear || key) AS priorIdsJson FROM milestoneRecord',
+  );
+  const result = await write();
+  const newRecords = await transaction.selectAll<MilestoneRecord>(
+    `${SELECT_RECORDS} WHERE seasonStartYear || key NOT IN (SELECT value FROM json_each(?))`,
+    [priorIdsJson],
+  );
+  return { result, newRecords };
 }
 
 async function listReplaySessions(reader: Reader, range: DateRange): Promise<ReplaySession[]> {
