@@ -1,5 +1,6 @@
 import type { Schema } from 'yup';
 
+import { findCatalogueTrick } from './catalogue/catalogue';
 import { trickNameSchema, trickSchema } from './schemas';
 import { createNameKey } from './text';
 
@@ -12,4 +13,9 @@ export function createTrickFormSchema(otherTrickNames: string[]): Schema {
       (name = '') => !usedNameKeys.has(createNameKey(name)),
     ),
   });
+}
+
+/** The difficulty of a new trick called `name`, until the rider selects one. */
+export function getDefaultDifficulty(name: string): number {
+  return findCatalogueTrick(name)?.difficulty ?? 1;
 }

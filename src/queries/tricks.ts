@@ -1,3 +1,4 @@
+import { getTrickOptionsData } from '../database/trick-options';
 import {
   createTrick,
   deleteTrick,
@@ -8,11 +9,18 @@ import {
   updateTrick,
 } from '../database/tricks';
 import type { AttemptStats, Trick, TrickProperties } from '../domain/model';
+import type { TrickOptionsData } from '../domain/trick-options';
 import { type Mutation, useDatabaseMutation } from './use-database-mutation';
 import { type Query, useDatabaseQuery, useLazyDatabaseQuery } from './use-database-query';
 
 export function useTricks(): Query<Trick[]> {
   return useDatabaseQuery(['tricks'], listTricks);
+}
+
+export function useTrickOptionsData(featureId: string | null): Query<TrickOptionsData> {
+  return useDatabaseQuery(['trickOptions', featureId], (reader) =>
+    getTrickOptionsData(reader, featureId),
+  );
 }
 
 export function useTrickStats(): Query<TrickStats[]> {

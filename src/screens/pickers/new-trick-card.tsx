@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
@@ -7,24 +8,39 @@ import { ChipField } from '../../components/form/chip-field';
 import { DIFFICULTIES, type TrickSelection } from '../../domain/model';
 import { findValidationError, trickNameSchema } from '../../domain/schemas';
 import { normalizeText } from '../../domain/text';
+import { getDefaultDifficulty } from '../../domain/trick-form';
 import { SPACING } from '../../theme/dimensions';
 
 type NewTrickCardProps = { name: string; onCreate: (trick: TrickSelection) => void };
 
 export function NewTrickCard({ name: typedName, onCreate }: NewTrickCardProps): ReactNode {
-  const [difficulty, setDifficulty] = useState(1);
+  const [selectedDifficulty, setSelectedDifficulty] = useState<number | null>(null);
   const name = normalizeText(typedName);
+  const difficulty = selectedDifficulty ?? getDefaultDifficulty(name);
   const nameError = findValidationError(trickNameSchema, name);
-  if (nameError) return <ErrorText message={nameError} />;
   return (
-    <Card gap="md" style={{ paddingHorizontal: SPACING.md }}>
-      <ChipField
-        label="Difficulty"
-        values={DIFFICULTIES}
-        selectedValue={difficulty}
-        onSelect={setDifficulty}
-      />
-      <Button label={`Create "${name}"`} onPress={() => onCreate({ id: null, name, difficulty })} />
+    <Card gap="sm" style={styles.card}>
+      {nameError ? (
+        <ErrorText message={nameError} />
+      ) : (
+        <>
+          <ChipField
+            label="Difficulty"
+            values={DIFFICULTIES}
+            selectedValue={difficulty}
+            onSelect={setSelectedDifficulty}
+          />
+          <Button
+            label={`Create "${name}"`}
+            size="compact"
+            onPress={() => onCreate({ id: null, name, difficulty })}
+          />
+        </>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+});
