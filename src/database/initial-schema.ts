@@ -100,8 +100,9 @@ export const INITIAL_SCHEMA = [
     UNIQUE (featureId, trickId)
   ) STRICT`,
 
+  // `id` is the id that the session gets when it is saved.
   `CREATE TABLE sessionDraft (
-    id INTEGER PRIMARY KEY CHECK (id = 1),
+    id TEXT PRIMARY KEY,
     spotId TEXT NOT NULL REFERENCES spot ON DELETE CASCADE,
     formValues TEXT NOT NULL CHECK (json_valid(formValues))
   ) STRICT`,
