@@ -29,6 +29,17 @@ export function formatSizeLimits({ minM, maxM }: SizeLimits, units: Units): stri
   return `${convertLimit(minM)} to ${convertLimit(maxM)} ${UNIT_SYMBOLS[units]}`;
 }
 
+/** A phone's decimal keypad has only its region's separator and, in some regions, digits. */
+function normalizeDecimalText(text: string): string {
+  return (
+    text
+      .trim()
+      .replace(/[,\u066B]/, '.')
+      // Both Arabic-Indic digit ranges start at a code point that is a multiple of 16.
+      .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+  );
+}
+
 /**
  * Converts a size field to metres, rounded to millimetres; NaN when `text` is not a number.
  * Text that still equals the displayed `storedSizeM` returns that value, which display rounding
@@ -36,7 +47,7 @@ export function formatSizeLimits({ minM, maxM }: SizeLimits, units: Units): stri
  */
 export function parseSize(text: string, units: Units, storedSizeM?: number): number {
   if (storedSizeM !== undefined && text === formatSizeValue(storedSizeM, units)) return storedSizeM;
-  if (!/^(\d+[.,]?\d*|[.,]\d+)$/.test(text.trim())) return NaN;
-  const size = Number(text.replace(',', '.'));
-  return Math.round((size * 1_000_000) / MILLIUNITS_PER_METRE[units]) / 1000;
+  const decimalText = normalizeDecimalText(text);
+  if (!/^(\d+(\.\d*)?|\.\d+)$/.test(decimalText)) return NaN;
+  return Math.round((Number(decimalText) * 1_000_000) / MILLIUNITS_PER_METRE[units]) / 1000;
 }
