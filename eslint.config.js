@@ -1,5 +1,8 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const phoneRuntimeRules = require('./eslint/phone-runtime-rules');
 
 /** Each directory of `src`, with the other directories that it may import. */
 const ALLOWED_IMPORTS = {
@@ -38,9 +41,9 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
-    files: ['index.tsx', '{src,dev}/**/*.{ts,tsx}'],
+    files: ['index.tsx', '{src,dev,benchmark}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
@@ -54,6 +57,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['index.tsx', 'src/**/*.{ts,tsx}'], ignores: TEST_FILES, rules: phoneRuntimeRules },
   {
     files: ['src/{domain,database,formats}/**'],
     rules: {

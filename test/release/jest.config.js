@@ -1,0 +1,5 @@
+module.exports = {
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/release/*.check.js'],
+  transform: {},
+};
