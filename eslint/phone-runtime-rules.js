@@ -4,6 +4,7 @@ const globals = require('globals');
 const PHONE_GLOBALS = [
   'cancelAnimationFrame',
   'clearTimeout',
+  'Intl',
   'requestAnimationFrame',
   'setTimeout',
   'TextDecoder',
