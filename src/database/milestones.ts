@@ -13,6 +13,13 @@ export function listMilestoneRecords(reader: Reader): Promise<MilestoneRecord[]>
   return reader.selectAll(SELECT_RECORDS);
 }
 
+export function listSeasonMilestoneRecords(
+  reader: Reader,
+  seasonStartYear: number,
+): Promise<MilestoneRecord[]> {
+  return reader.selectAll(`${SELECT_RECORDS} WHERE seasonStartYear = ?`, [seasonStartYear]);
+}
+
 /**
  * Runs `write`, and returns its result with the records whose season and key are new. The
  * comparison stays in SQLite, so earlier seasons add no rows to transfer.

@@ -1,15 +1,31 @@
-import { getSeasonOfDate, type Season } from '../domain/season';
+import type { Season, SeasonSelection } from '../domain/season';
 import { createSeasonTally, getScoreInputs } from '../domain/season-tally';
 import type { ScoreInputs } from '../domain/style-score';
-import { getPreferences } from './preferences';
+import { getSeasonSelection } from './season-selection';
 import { getSeasonTotals } from './season-totals';
 import type { Reader } from './transaction';
 
-export type StyleData = { season: Season; scoreInputs: ScoreInputs };
+export type StyleData = {
+  selection: SeasonSelection;
+  scoreInputs: ScoreInputs;
+  /** The inputs of `selection.previousSeason`. */
+  previousScoreInputs: ScoreInputs | undefined;
+};
 
-export async function getStyleData(reader: Reader): Promise<StyleData> {
-  const { seasonStartMonth } = await getPreferences(reader);
-  const season = getSeasonOfDate(reader.today, seasonStartMonth);
-  const tally = createSeasonTally(await getSeasonTotals(reader, season));
-  return { season, scoreInputs: getScoreInputs(tally) };
+async function getSeasonScoreInputs(reader: Reader, season: Season): Promise<ScoreInputs> {
+  return getScoreInputs(createSeasonTally(await getSeasonTotals(reader, season)));
+}
+
+/** A null `startYear` selects the current season. */
+export async function getStyleData(
+  reader: Reader,
+  startYear: number | null = null,
+): Promise<StyleData> {
+  const selection = await getSeasonSelection(reader, startYear);
+  const { season, previousSeason } = selection;
+  return {
+    selection,
+    scoreInputs: await getSeasonScoreInputs(reader, season),
+    previousScoreInputs: previousSeason && (await getSeasonScoreInputs(reader, previousSeason)),
+  };
 }

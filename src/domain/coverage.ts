@@ -1,8 +1,12 @@
-import type { Feature, IsoTimestamp } from './model';
+import type { Feature, IsoTimestamp, Spot } from './model';
 
 export type CoverageFeature = Pick<Feature, 'id' | 'type' | 'addedAt' | 'retiredAt'>;
 
 export type Coverage = { coveredCount: number; totalCount: number };
+
+type SeasonCoverage = { features: Coverage; types: Coverage };
+
+export type SpotSeasonCoverage = Pick<Spot, 'id' | 'name'> & SeasonCoverage;
 
 function isOnMap(feature: CoverageFeature, instant: IsoTimestamp): boolean {
   return feature.addedAt <= instant && (feature.retiredAt === null || instant < feature.retiredAt);
@@ -20,7 +24,7 @@ export function calculateSeasonCoverage(
   spotFeatures: CoverageFeature[],
   attemptedFeatureIds: ReadonlySet<string>,
   instant: IsoTimestamp,
-): { features: Coverage; types: Coverage } {
+): SeasonCoverage {
   const isAttempted = (feature: CoverageFeature): boolean => attemptedFeatureIds.has(feature.id);
   const covered = spotFeatures.filter(isAttempted);
   const counted = spotFeatures.filter(

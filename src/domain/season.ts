@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-import { formatIsoDate } from './dates';
+import { formatDate, formatIsoDate, parseIsoDate } from './dates';
 import type { IsoDate } from './model';
 
 /** Includes `startDate` and excludes `endDate`. */
@@ -33,4 +33,30 @@ export function getSeasonOfDate(date: IsoDate, seasonStartMonth: number): Season
 export function listSeasonsOfDates(dates: IsoDate[], seasonStartMonth: number): Season[] {
   const startYears = new Set(dates.map((date) => getSeasonStartYear(date, seasonStartMonth)));
   return [...startYears].map((startYear) => createSeason(startYear, seasonStartMonth));
+}
+
+/** A displayed season, and its neighbours among the current season and those with a session. */
+export type SeasonSelection = {
+  season: Season;
+  isCurrent: boolean;
+  currentStartYear: number;
+  previousSeason: Season | undefined;
+  nextSeason: Season | undefined;
+};
+
+/** "1 Oct 2026 – 30 Sep 2027" */
+export function formatSeasonDates({ startDate, endDate }: Season): string {
+  const lastDate = formatIsoDate(parseIsoDate(endDate).minus({ days: 1 }));
+  return `${formatDate(startDate)} – ${formatDate(lastDate)}`;
+}
+
+/** The months from the start of `season` to `date`, with the day as a fraction: in [0, 12). */
+export function calculateMonthOffset(season: Season, date: IsoDate): number {
+  return parseIsoDate(date).diff(parseIsoDate(season.startDate), 'months').months;
+}
+
+/** `month` is 1 for January. A value above 12 continues into the next year. */
+export function formatMonth(month: number, length: 'short' | 'long'): string {
+  const dateTime = parseIsoDate('2000-01-01').plus({ months: month - 1 });
+  return dateTime.toFormat(length === 'short' ? 'MMM' : 'MMMM');
 }

@@ -1,6 +1,6 @@
 import { getStyleData, type StyleData } from '../database/style';
 import { type Query, useDatabaseQuery } from './use-database-query';
 
-export function useStyleData(): Query<StyleData> {
-  return useDatabaseQuery(['style'], getStyleData);
+export function useStyleData(startYear: number | null): Query<StyleData> {
+  return useDatabaseQuery(['style', startYear], (reader) => getStyleData(reader, startYear));
 }

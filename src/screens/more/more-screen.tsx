@@ -1,6 +1,10 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import MountainSnow from 'lucide-react-native/icons/mountain-snow';
+import Settings from 'lucide-react-native/icons/settings';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
 import { Card } from '../../components/card';
@@ -14,6 +18,10 @@ import { useColors } from '../../theme/use-colors';
 const LINKS = [
   { title: 'Spot library', href: '/spots', Icon: MountainSnow },
   { title: 'Sessions', href: '/sessions', Icon: CalendarDays },
+  { title: 'Summary card', href: '/summary', Icon: ClipboardList },
+  { title: 'Profile', href: '/profile', Icon: UserRound },
+  { title: 'Settings', href: '/settings', Icon: Settings },
+  { title: 'Your data', href: '/your-data', Icon: DatabaseBackup },
 ];
 
 export function MoreScreen(): ReactNode {

@@ -7,6 +7,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { QueryProvider } from '../../queries/query-provider';
 import { useColors } from '../../theme/use-colors';
+import { MilestoneAnnouncer } from '../milestone-announcement/milestone-announcer';
+import { SelectedSeasonProvider } from '../season-selector/selected-season';
 import { DatabaseProvider } from '../startup/database-provider';
 import { PreferencesProvider } from '../startup/preferences-provider';
 import { RootStack } from './root-stack';
@@ -23,7 +25,11 @@ export function RootLayout(): ReactNode {
           <QueryProvider>
             <DatabaseProvider>
               <PreferencesProvider>
-                <RootStack />
+                <SelectedSeasonProvider>
+                  <MilestoneAnnouncer>
+                    <RootStack />
+                  </MilestoneAnnouncer>
+                </SelectedSeasonProvider>
               </PreferencesProvider>
             </DatabaseProvider>
           </QueryProvider>

@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Gauge from 'lucide-react-native/icons/gauge';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapIcon from 'lucide-react-native/icons/map';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +16,7 @@ const TABS = [
   { name: 'index', title: 'Map', Icon: MapIcon },
   { name: 'tricks', title: 'Tricks', Icon: LayoutGrid },
   { name: 'style', title: 'Style', Icon: Gauge },
+  { name: 'progress', title: 'Progress', Icon: TrendingUp },
   { name: 'more', title: 'More', Icon: Ellipsis },
 ];
 

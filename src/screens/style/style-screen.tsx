@@ -9,25 +9,37 @@ import { calculateBandProgress } from '../../domain/bands';
 import { calculateStyleScore } from '../../domain/style-score';
 import { usePreferences } from '../../queries/preferences';
 import { useStyleData } from '../../queries/style';
+import { SeasonSelector } from '../season-selector/season-selector';
+import { useSelectedSeason } from '../season-selector/selected-season';
 import { BandGauge } from './band-gauge';
 import { BandNotes } from './band-notes';
+import { ScoreParts } from './score-parts';
+import { SeasonComparison } from './season-comparison';
 
-function StyleContent({ season, scoreInputs }: StyleData): ReactNode {
+function StyleContent({ data }: { data: StyleData }): ReactNode {
   const { rounding } = usePreferences();
-  const progress = calculateBandProgress(calculateStyleScore(scoreInputs).total, rounding);
+  const score = calculateStyleScore(data.scoreInputs);
+  const progress = calculateBandProgress(score.total, rounding);
   return (
-    <>
-      <ScreenHeader title="Style" subtitle={`Season ${season.label}`} />
-      <ScrollContent>
-        <Card>
-          <BandGauge progress={progress} />
-        </Card>
-        <BandNotes band={progress.band} />
-      </ScrollContent>
-    </>
+    <ScrollContent>
+      <Card gap="md">
+        <BandGauge progress={progress} />
+        <SeasonComparison {...data} />
+        <ScoreParts score={score} inputs={data.scoreInputs} />
+      </Card>
+      <BandNotes band={progress.band} />
+    </ScrollContent>
   );
 }
 
 export function StyleScreen(): ReactNode {
-  return <QueryContent query={useStyleData()}>{(data) => <StyleContent {...data} />}</QueryContent>;
+  const query = useStyleData(useSelectedSeason().startYear);
+  return (
+    <>
+      <ScreenHeader title="Style">
+        {query.data && <SeasonSelector selection={query.data.selection} />}
+      </ScreenHeader>
+      <QueryContent query={query}>{(data) => <StyleContent data={data} />}</QueryContent>
+    </>
+  );
 }
