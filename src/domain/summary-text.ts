@@ -54,11 +54,14 @@ function formatSpotCoverage({ spots }: SeasonReport, rounding: Rounding): string
   });
 }
 
+/** In the order achieved. */
 function formatMilestones({ milestoneDates }: SeasonReport): string[] {
-  return MILESTONE_KEYS.flatMap((key) => {
-    const date = milestoneDates[key];
-    return date ? [`• ${MILESTONE_LABELS[key]}: ${formatDate(date)}`] : [];
-  });
+  const dates = [...new Set(Object.values(milestoneDates))].sort();
+  return dates.flatMap((date) =>
+    MILESTONE_KEYS.filter((key) => milestoneDates[key] === date).map(
+      (key) => `• ${MILESTONE_LABELS[key]}: ${formatDate(date)}`,
+    ),
+  );
 }
 
 function formatList(title: string, lines: string[], emptyLine = 'None yet'): string[] {
