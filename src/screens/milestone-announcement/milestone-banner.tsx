@@ -5,7 +5,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column } from '../../components/flex';
+import { Row } from '../../components/flex';
 import { Text } from '../../components/text';
 import { RADIUS, SPACING } from '../../theme/dimensions';
 import { useColors } from '../../theme/use-colors';
@@ -15,6 +15,9 @@ const SCREEN_READER_DELAY_MS = 1500;
 
 /** The height that a toast occupies at the top of the screen on iOS. */
 const TOAST_CLEARANCE = 68;
+
+/** The width of the buttons in the header of Quick log. */
+const HEADER_BUTTONS_CLEARANCE = 140;
 
 /**
  * An overlay that takes no touches and no layout space. Reanimated skips its entering and exiting
@@ -40,19 +43,19 @@ export function MilestoneBanner({ title, message }: { title: string; message: st
       exiting={FadeOut}
       style={[
         styles.banner,
-        isCompact ? styles.overHeader : styles.belowToast,
+        isCompact ? styles.overTitle : styles.belowToast,
         { marginTop: insets.top, backgroundColor: colors.accent },
       ]}
     >
-      <Trophy size={24} color={colors.onAccent} />
-      <Column grow>
+      <Row gap="xs">
+        <Trophy size={14} color={colors.onAccent} />
         <Text variant="small" color="onAccent">
           {title}
         </Text>
-        <Text variant={isCompact ? 'small' : 'headline'} color="onAccent">
-          {message}
-        </Text>
-      </Column>
+      </Row>
+      <Text variant={isCompact ? 'small' : 'headline'} color="onAccent">
+        {message}
+      </Text>
     </Animated.View>
   );
 }
@@ -61,17 +64,17 @@ const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
     pointerEvents: 'none',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.card,
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: 60,
+    borderRadius: RADIUS.control,
   },
-  belowToast: {
-    top: TOAST_CLEARANCE,
-    left: SPACING.lg,
-    right: SPACING.lg,
-    paddingVertical: SPACING.md,
+  belowToast: { top: TOAST_CLEARANCE, left: SPACING.lg, right: SPACING.lg, padding: SPACING.lg },
+  overTitle: {
+    top: SPACING.xs,
+    left: SPACING.sm,
+    right: HEADER_BUTTONS_CLEARANCE,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
-  overHeader: { top: 0, left: SPACING.sm, right: SPACING.sm, paddingVertical: SPACING.xs },
 });
