@@ -22,3 +22,14 @@ export async function dragOnMap(start: Point, end: Point) {
     pan.end(endEvent);
   });
 }
+
+export async function pinchMap(focalPoint: Point, scale: number) {
+  const pinch = createGestureController('map-pinch');
+  const startEvent = { focalX: focalPoint.x, focalY: focalPoint.y, scale: 1 };
+  await act(async () => {
+    pinch.begin(startEvent);
+    pinch.activate(startEvent);
+    pinch.update({ ...startEvent, scale });
+    pinch.end({ ...startEvent, scale });
+  });
+}

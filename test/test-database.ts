@@ -21,7 +21,8 @@ function createTestClock() {
 /** A migrated in-memory database, with its connection, its clock and fault injection. */
 export async function createTestDatabase() {
   const sqlJs = await initSqlJs();
-  const sqlJsConnection = createSqlJsConnection(new sqlJs.Database());
+  const sqlJsDatabase = new sqlJs.Database();
+  const sqlJsConnection = createSqlJsConnection(sqlJsDatabase);
   const clock = createTestClock();
   let failurePattern: RegExp | null = null;
   const connection: SqlConnection = {
@@ -38,7 +39,12 @@ export async function createTestDatabase() {
     failStatements: (pattern: RegExp | null) => {
       failurePattern = pattern;
     },
-    selectRows: (sql: string) => sqlJsConnection.execute(sql, []),
+    /** Synchronous, because an async callback of `waitFor` can overlap the next `act`. */
+    selectRows: (sql: string) => {
+      const rows = [];
+      sqlJsDatabase.each(sql, (row) => rows.push(row));
+      return rows;
+    },
   };
 }
 

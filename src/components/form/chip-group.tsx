@@ -44,6 +44,7 @@ export function ChipGroup<Value extends string | number | boolean>({
             onPress={() => onSelect(value)}
             style={[
               styles.chip,
+              columnCount === undefined && { paddingHorizontal: SPACING.sm },
               {
                 // With the gaps, one more chip of this width does not fit in the row.
                 flexBasis: columnCount ? `${100 / (columnCount + 1)}%` : 'auto',
@@ -68,10 +69,8 @@ const styles = StyleSheet.create({
   chip: {
     flexGrow: 1,
     flexShrink: 1,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
+    gap: 2,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
     borderWidth: 1,

@@ -76,6 +76,7 @@ export function FeatureForm({ spotId, spotFeatures, feature }: FeatureFormProps)
       <ChipField
         label="Type"
         values={FEATURE_TYPES}
+        columnCount={4}
         selectedValue={values.type}
         getLabel={(type) => FEATURE_TYPE_LABELS[type]}
         renderIcon={(type) => <FeatureIcon type={type} risk={values.risk} />}

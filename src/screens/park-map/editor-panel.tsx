@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../components/action-bar';
 import { Button } from '../../components/button';
 import { Column } from '../../components/flex';
-import { RADIUS, SPACING } from '../../theme/dimensions';
+import { SPACING } from '../../theme/dimensions';
 import { useColors } from '../../theme/use-colors';
 import { FeaturePalette } from './feature-palette';
 import { SelectionToolbar } from './selection-toolbar';
@@ -21,7 +21,7 @@ export function EditorPanel({
   const colors = useColors();
   const { selectedFeature } = editor;
   return (
-    <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+    <View style={{ backgroundColor: colors.surface }}>
       <Column gap="sm" style={styles.tools}>
         {selectedFeature ? (
           <SelectionToolbar feature={selectedFeature} editor={editor} />
@@ -51,7 +51,6 @@ export function EditorPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   // The palette and the toolbar have the same height, so that a selection does not resize the map.
   tools: { minHeight: 122, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -38,7 +38,7 @@ export function MapFooter({
         <IconButton
           label="Feature list"
           icon={List}
-          isFilled
+          color="accent"
           onPress={() => openSpotScreen('/features')}
         />
       </Row>
@@ -46,6 +46,7 @@ export function MapFooter({
         <Button
           label="New session"
           variant="outline"
+          grow
           onPress={() => openSpotScreen('/session-form')}
         />
         {hasFeatures ? (
@@ -59,5 +60,5 @@ export function MapFooter({
 }
 
 const styles = StyleSheet.create({
-  legend: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingTop: SPACING.xs },
+  legend: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
 });

@@ -66,20 +66,16 @@ export function ParkMap({
           onTap={isEditing ? editor.handleTap : openFeatureSheet}
           onDragEnd={isEditing ? editor.handleDragEnd : undefined}
         />
-        {isEditing ? (
-          <>
-            <MapHint text={getEditorHint(editor)} />
-            <EditorPanel spotId={spot.id} editor={editor} />
-          </>
-        ) : (
-          <>
-            {features.length === 0 && (
-              <MapHint text="Fresh snow. Use Edit layout to draw the whole park." />
-            )}
-            <MapFooter spotId={spot.id} hasFeatures={features.length > 0} />
-          </>
+        {isEditing && <MapHint text={getEditorHint(editor)} />}
+        {!isEditing && features.length === 0 && (
+          <MapHint text="Fresh snow. Draw your park in Edit layout." />
         )}
       </Column>
+      {isEditing ? (
+        <EditorPanel spotId={spot.id} editor={editor} />
+      ) : (
+        <MapFooter spotId={spot.id} hasFeatures={features.length > 0} />
+      )}
     </>
   );
 }

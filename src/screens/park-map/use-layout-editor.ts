@@ -3,14 +3,17 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { NewFeature, SpotFeature } from '../../database/features';
 import { createDefaultProperties, DEFAULT_RISK } from '../../domain/feature-defaults';
-import { findFreePosition } from '../../domain/free-position';
 import type { Feature, FeaturePlacement, FeatureType, Point, Risk } from '../../domain/model';
 import {
   useCreateFeature,
   useDeleteFeature,
   useUpdateFeaturePlacement,
 } from '../../queries/features';
+import { clampToCanvas } from './camera';
 import type { FeatureDrag } from './use-map-gestures';
+
+/** In canvas units, on both axes. */
+const DUPLICATE_OFFSET = 70;
 
 /** `previousPlacement` is null when the edit created the feature. */
 type LayoutEdit = { featureId: string; previousPlacement: FeaturePlacement | null };
@@ -97,7 +100,8 @@ export function useLayoutEditor(spotId: string, features: SpotFeature[]): Layout
 
   function duplicateFeature(feature: Feature): void {
     const { name } = createDefaultProperties(feature.type, features);
-    const placement = { ...findFreePosition(features, feature), rotation: feature.rotation };
+    const position = { x: feature.x + DUPLICATE_OFFSET, y: feature.y + DUPLICATE_OFFSET };
+    const placement = { ...clampToCanvas(position), rotation: feature.rotation };
     addFeature({ ...feature, name, placement }, setSelectedId);
   }
 
@@ -106,9 +110,11 @@ export function useLayoutEditor(spotId: string, features: SpotFeature[]): Layout
     const { featureId, previousPlacement } = lastEdit;
     const onSuccess = (): void =>
       setEdits((previousEdits) => previousEdits.filter((edit) => edit !== lastEdit));
-    if (previousPlacement)
+    if (previousPlacement) {
       updatePlacement.mutate({ id: featureId, ...previousPlacement }, { onSuccess });
-    else deleteFeature.mutate(featureId, { onSuccess });
+    } else {
+      deleteFeature.mutate(featureId, { onSuccess });
+    }
   }
 
   function resetEditor(): void {

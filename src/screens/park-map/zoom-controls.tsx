@@ -40,5 +40,5 @@ export function ZoomControls({ camera, viewport, features }: ZoomControlsProps):
 }
 
 const styles = StyleSheet.create({
-  controls: { position: 'absolute', right: SPACING.sm, bottom: SPACING.xs },
+  controls: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
 });
