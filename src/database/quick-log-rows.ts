@@ -1,4 +1,6 @@
 import type { TrickSelection } from '../domain/model';
+import type { QuickLogRowKey } from '../domain/quick-log';
+import { findFeature } from './features';
 import type { Transaction } from './transaction';
 import { findOrCreateTrick } from './tricks';
 
@@ -9,8 +11,23 @@ export async function addQuickLogRow(
   transaction: Transaction,
   { featureId, trick }: NewQuickLogRow,
 ): Promise<void> {
+  const feature = await findFeature(transaction, featureId);
+  if (!feature || feature.retiredAt !== null) {
+    throw new Error(`featureId ${featureId} is deleted or retired`);
+  }
   await transaction.execute(
     'INSERT INTO quickLogRow (featureId, trickId) VALUES (?, ?) ON CONFLICT DO NOTHING',
     [featureId, await findOrCreateTrick(transaction, trick)],
   );
+}
+
+/** The row's attempts remain. */
+export async function removeQuickLogRow(
+  transaction: Transaction,
+  { featureId, trickId }: QuickLogRowKey,
+): Promise<void> {
+  await transaction.execute('DELETE FROM quickLogRow WHERE featureId = ? AND trickId = ?', [
+    featureId,
+    trickId,
+  ]);
 }

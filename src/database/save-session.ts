@@ -8,6 +8,7 @@ import {
 import { deleteAttempts, insertAttempts, updateAttempt } from './attempts';
 import { listSpotFeatures } from './features';
 import { advanceMilestones, recalculateMilestones } from './milestones';
+import { deleteSessionDraft } from './session-drafts';
 import { listAttemptRows } from './session-form';
 import { findSession, insertSessions, updateSession } from './sessions';
 import type { Transaction } from './transaction';
@@ -88,6 +89,7 @@ export async function saveSession(
   else await insertSessions(transaction, [{ ...session, createdAt: transaction.now }]);
   for (const attempt of changes.updated) await updateAttempt(transaction, attempt);
   await insertAttempts(transaction, changes.added);
+  await deleteSessionDraft(transaction, values.id);
 
   if (stored && (changes.invalidatesMilestones || stored.date !== session.date)) {
     await recalculateMilestones(transaction, [stored.date, session.date]);

@@ -3,21 +3,32 @@ import type { Attempt, IsoDate, Session, TrickProperties } from '../domain/model
 import { appendAttemptRow, type AttemptRow, type SessionFormValues } from '../domain/session-form';
 import type { SqlRow } from './connection';
 import { getPreferences } from './preferences';
+import { findSessionDraft, listSessionDrafts, type SessionDraftSummary } from './session-drafts';
 import { findSession, findTodaysSession } from './sessions';
 import { findSpot, listSpots, type SpotSummary } from './spots';
 import type { Reader } from './transaction';
 
 /**
- * `sessionId` selects a stored session. Otherwise the form is for `spotId`, by default the active
- * spot, and `featureId` adds a row to today's session there, or to a new one.
+ * `sessionId` selects a stored session, and `draftId` a draft. Otherwise the form is for `spotId`,
+ * by default the active spot, and `featureId` adds a row to today's session there, or to a new one.
  */
-export type SessionFormTarget = { sessionId?: string; spotId?: string; featureId?: string };
+export type SessionFormTarget = {
+  sessionId?: string;
+  draftId?: string;
+  spotId?: string;
+  featureId?: string;
+};
 
 export type SessionFormData = {
   initialValues: SessionFormValues;
   /** Undefined for a new session. */
   storedDate: IsoDate | undefined;
+  /** True when `initialValues` come from a draft. */
+  isDraft: boolean;
+  /** The index of the row that was added for the target's `featureId`. */
+  newRowIndex: number | undefined;
   spots: SpotSummary[];
+  drafts: SessionDraftSummary[];
 };
 
 export async function listAttemptRows(reader: Reader, sessionId: string): Promise<AttemptRow[]> {
@@ -70,10 +81,21 @@ export async function getSessionFormData(
 
   const stored = await findTargetSession(reader, target);
   const { id, spotId, date, mark, notes } = stored ?? (await buildDefaultSession(reader, spot.id));
-  const values = { id, spotId, date, mark, notes, attempts: await listAttemptRows(reader, id) };
+  const draft = target.draftId ? await findSessionDraft(reader, target.draftId) : null;
+  const values = draft ?? {
+    id,
+    spotId,
+    date,
+    mark,
+    notes,
+    attempts: await listAttemptRows(reader, id),
+  };
   return {
     initialValues: target.featureId ? appendAttemptRow(values, target.featureId) : values,
     storedDate: stored?.date,
+    isDraft: draft !== null,
+    newRowIndex: target.featureId ? values.attempts.length : undefined,
     spots: await listSpots(reader),
+    drafts: await listSessionDrafts(reader),
   };
 }

@@ -1,8 +1,9 @@
 import { array, object, type Schema, string } from 'yup';
 
 import { createId } from './id';
-import type { Attempt, IsoDate, Session, TrickSelection } from './model';
+import type { Attempt, Feature, IsoDate, Session, Trick, TrickSelection } from './model';
 import { dateSchema, markSchema, sessionSchema } from './schemas';
+import { createNameKey } from './text';
 
 /** `trick` and `featureId` are null until they are picked. */
 export type AttemptRow = Pick<Attempt, 'id' | 'landed' | 'quality'> & {
@@ -12,6 +13,8 @@ export type AttemptRow = Pick<Attempt, 'id' | 'landed' | 'quality'> & {
 
 /** The session and its rows have their ids before the first save, which makes saving idempotent. */
 export type SessionFormValues = Omit<Session, 'createdAt'> & { attempts: AttemptRow[] };
+
+export const sessionReviewSchema = sessionSchema.pick(['mark', 'notes']);
 
 /** `storedDate` stays valid after `today`: a change of time zone can put a session in tomorrow. */
 export function createSessionFormSchema(today: IsoDate, storedDate?: IsoDate): Schema {
@@ -31,9 +34,13 @@ export function createSessionFormSchema(today: IsoDate, storedDate?: IsoDate): S
   });
 }
 
-/** The new row repeats the last row's trick, and its feature unless `featureId` is given. */
+/**
+ * The new row repeats the last row's trick and feature. With `featureId` it is for that feature,
+ * and prefers the last trick that the session has there.
+ */
 export function appendAttemptRow(values: SessionFormValues, featureId?: string): SessionFormValues {
-  const lastRow = values.attempts.at(-1);
+  const lastRow =
+    values.attempts.findLast((row) => row.featureId === featureId) ?? values.attempts.at(-1);
   const newRow: AttemptRow = {
     id: createId(),
     trick: lastRow?.trick ?? null,
@@ -57,6 +64,31 @@ export function updateAttemptRow(
 
 export function removeAttemptRow(values: SessionFormValues, rowId: string): SessionFormValues {
   return { ...values, attempts: values.attempts.filter((row) => row.id !== rowId) };
+}
+
+function refreshTrickSelection(selection: TrickSelection, tricks: Trick[]): TrickSelection {
+  const nameKey = createNameKey(selection.name);
+  const stored =
+    tricks.find((trick) => trick.id === selection.id) ??
+    tricks.find((trick) => createNameKey(trick.name) === nameKey);
+  const { name, difficulty } = stored ?? selection;
+  return { id: stored?.id ?? null, name, difficulty };
+}
+
+/**
+ * Adjusts a draft's rows to the stored `features` and `tricks`. A missing feature has to be picked
+ * again. A missing trick keeps its name and difficulty, and the save creates it.
+ */
+export function refreshAttemptRows(
+  rows: AttemptRow[],
+  features: Feature[],
+  tricks: Trick[],
+): AttemptRow[] {
+  return rows.map((row) => ({
+    ...row,
+    featureId: features.some((feature) => feature.id === row.featureId) ? row.featureId : null,
+    trick: row.trick && refreshTrickSelection(row.trick, tricks),
+  }));
 }
 
 /** The distinct tricks of `rows` that are not stored yet. */

@@ -1,6 +1,6 @@
 import { router, usePreventRemove } from 'expo-router';
-import { type FormikProps, type FormikValues, useFormik } from 'formik';
-import { useEffect, useRef, useState } from 'react';
+import { type FormikErrors, type FormikProps, type FormikValues, useFormik } from 'formik';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Schema } from 'yup';
 
 import { SAVE_ERROR_MESSAGE } from '../../domain/labels';
@@ -12,12 +12,22 @@ type SaveFormOptions<Values> = {
   validationSchema: Schema | (() => Schema);
   save: (values: Values) => Promise<unknown>;
   successMessage: string;
+  /** True when `initialValues` are not saved either, so that leaving asks even without a change. */
+  isInitiallyUnsaved?: boolean;
+  /** Tells the rider what Discard loses. */
+  getDiscardMessage?: (values: Values) => string;
+  onDiscard?: () => void;
+  /** Called when Save is pressed on invalid values. */
+  onInvalid?: (errors: FormikErrors<Values>) => void;
+  /** Defaults to going back one screen. */
+  navigateAfterSave?: () => void;
 };
 
 export type FormSubmission = { submit: () => Promise<void>; submitError: string | undefined };
 
 export type SaveForm<Values> = FormSubmission &
   Pick<FormikProps<Values>, 'values' | 'errors' | 'dirty' | 'setValues'> & {
+    hasUnsavedChanges: boolean;
     setField: <Name extends keyof Values & string>(name: Name, value: Values[Name]) => void;
   };
 
@@ -27,6 +37,11 @@ export function useSaveForm<Values extends FormikValues>({
   validationSchema,
   save,
   successMessage,
+  isInitiallyUnsaved = false,
+  getDiscardMessage,
+  onDiscard,
+  onInvalid,
+  navigateAfterSave = router.back,
 }: SaveFormOptions<Values>): SaveForm<Values> {
   const { showToast, showConfirmation } = useServices();
   const [status, setStatus] = useState<'new' | 'submitted' | 'failed' | 'saved' | 'discarded'>(
@@ -35,12 +50,19 @@ export function useSaveForm<Values extends FormikValues>({
   // A ref, because a second press can arrive before React renders the state of the first.
   const isLocked = useRef(false);
 
-  const { values, errors, dirty, isValid, setValues, setFieldValue, submitForm } = useFormik({
-    initialValues,
-    validationSchema,
-    validateOnChange: status !== 'new',
-    onSubmit: (submittedValues) => save(submittedValues).then(() => true),
-  });
+  const { values, errors, dirty, isValid, setValues, setFieldValue, submitForm, validateForm } =
+    useFormik({
+      initialValues,
+      validationSchema,
+      validateOnChange: status !== 'new',
+      onSubmit: (submittedValues) => save(submittedValues).then(() => true),
+    });
+
+  async function reportErrors(): Promise<void> {
+    if (!onInvalid) return;
+    const currentErrors = await validateForm();
+    if (Object.keys(currentErrors).length > 0) onInvalid(currentErrors);
+  }
 
   async function submit(): Promise<void> {
     if (isLocked.current) return;
@@ -53,24 +75,30 @@ export function useSaveForm<Values extends FormikValues>({
       setStatus('saved');
     } else {
       isLocked.current = false;
+      await reportErrors();
     }
   }
 
-  usePreventRemove(dirty && status !== 'saved' && status !== 'discarded', ({ repeat }) => {
+  const hasUnsavedChanges =
+    (dirty || isInitiallyUnsaved) && status !== 'saved' && status !== 'discarded';
+  usePreventRemove(hasUnsavedChanges, ({ repeat }) => {
     function discardChanges(): void {
       setStatus('discarded');
+      onDiscard?.();
       repeat();
     }
     showConfirmation({
       title: 'Discard your changes?',
+      message: getDiscardMessage?.(values),
       cancelLabel: 'Keep editing',
       actions: [{ label: 'Discard', isDestructive: true, onPress: discardChanges }],
     });
   });
 
+  const leaveScreen = useEffectEvent(navigateAfterSave);
   // An effect, so that usePreventRemove has released the screen by the time it navigates.
   useEffect(() => {
-    if (status === 'saved') router.back();
+    if (status === 'saved') leaveScreen();
   }, [status]);
 
   const saveError = status === 'failed' ? SAVE_ERROR_MESSAGE : undefined;
@@ -78,6 +106,7 @@ export function useSaveForm<Values extends FormikValues>({
     values,
     errors,
     dirty,
+    hasUnsavedChanges,
     setValues,
     setField: setFieldValue,
     submit,

@@ -3,37 +3,45 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../../theme/use-colors';
+import { SessionDraftPrompt } from '../sessions/session-draft-prompt';
 
 /** Lists only the routes with a special presentation. Every other screen sets its own title. */
 export function RootStack(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Stack
-      screenOptions={{
-        title: '',
-        headerShadowVisible: false,
-        headerBackButtonDisplayMode: 'minimal',
-        headerTintColor: colors.accent,
-        headerStyle: { backgroundColor: colors.background },
-        headerTitleStyle: { color: colors.text, fontWeight: '700' },
-        contentStyle: { backgroundColor: colors.background, paddingBottom: insets.bottom },
-      }}
-    >
-      <Stack.Screen
-        name="(tabs)"
-        options={{ headerShown: false, contentStyle: { paddingBottom: 0 } }}
-      />
-      <Stack.Screen
-        name="features/[featureId]"
-        options={{
-          headerShown: false,
-          presentation: 'formSheet',
-          sheetAllowedDetents: [0.85],
-          sheetGrabberVisible: true,
-          sheetCornerRadius: 28,
+    <>
+      <Stack
+        screenOptions={{
+          title: '',
+          headerShadowVisible: false,
+          headerBackButtonDisplayMode: 'minimal',
+          headerTintColor: colors.accent,
+          headerStyle: { backgroundColor: colors.background },
+          headerTitleStyle: { color: colors.text, fontWeight: '700' },
+          contentStyle: { backgroundColor: colors.background, paddingBottom: insets.bottom },
         }}
-      />
-    </Stack>
+      >
+        <Stack.Screen
+          name="(tabs)"
+          options={{ headerShown: false, contentStyle: { paddingBottom: 0 } }}
+        />
+        <Stack.Screen
+          name="features/[featureId]"
+          options={{
+            headerShown: false,
+            presentation: 'formSheet',
+            sheetAllowedDetents: [0.85],
+            sheetGrabberVisible: true,
+            sheetCornerRadius: 28,
+          }}
+        />
+        <Stack.Screen
+          name="quick-log"
+          options={{ headerShown: false, contentStyle: { paddingTop: insets.top } }}
+        />
+      </Stack>
+      <SessionDraftPrompt />
+    </>
   );
 }

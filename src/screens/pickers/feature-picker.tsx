@@ -11,22 +11,32 @@ import { NoFeaturesState } from '../feature-list/no-features-state';
 
 type FeaturePickerProps = {
   spotId: string;
+  /** Features that are listed even if they are retired. */
+  includedFeatureIds?: string[];
   onSelect: (feature: Feature) => void;
   /** Closes the surrounding `PickerModal`, which would otherwise cover the feature form. */
   onClose: () => void;
 };
 
 /** The features on the spot's map, from top to bottom. Render it inside a `PickerModal`. */
-export function FeaturePicker({ spotId, onSelect, onClose }: FeaturePickerProps): ReactNode {
+export function FeaturePicker({
+  spotId,
+  includedFeatureIds = [],
+  onSelect,
+  onClose,
+}: FeaturePickerProps): ReactNode {
   return (
     <QueryContent query={useSpotFeatures(spotId)}>
       {(features) => {
-        const mapFeatures = features.filter((feature) => feature.retiredAt === null);
-        if (mapFeatures.length === 0)
+        const listedFeatures = features.filter(
+          ({ id, retiredAt }) => retiredAt === null || includedFeatureIds.includes(id),
+        );
+        if (listedFeatures.length === 0) {
           return <NoFeaturesState spotId={spotId} onNavigate={onClose} />;
+        }
         return (
           <FlashList
-            data={mapFeatures}
+            data={listedFeatures}
             keyExtractor={(feature) => feature.id}
             renderItem={({ item }) => <FeatureRow feature={item} onPress={() => onSelect(item)} />}
             ItemSeparatorComponent={Divider}

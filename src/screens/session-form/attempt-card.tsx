@@ -10,6 +10,7 @@ import { Column, Row } from '../../components/flex';
 import { ChipGroup } from '../../components/form/chip-group';
 import { SelectButton } from '../../components/form/select-button';
 import { IconButton } from '../../components/icon-button';
+import { Text } from '../../components/text';
 import { formatAttemptResult } from '../../domain/labels';
 import { MARKS } from '../../domain/model';
 import type { AttemptRow } from '../../domain/session-form';
@@ -27,6 +28,8 @@ type AttemptCardProps = {
   onOpenPicker: (target: PickerTarget) => void;
   onChange: (rowId: string, change: Partial<AttemptRow>) => void;
   onRemove: (rowId: string) => void;
+  /** Called after the quality marks have made the card taller. */
+  onExpand: (rowIndex: number) => void;
 };
 
 /** Memoized on plain props, so that a keystroke or a change in another row does not render it. */
@@ -39,6 +42,7 @@ export const AttemptCard = memo(function AttemptCard({
   onOpenPicker,
   onChange,
   onRemove,
+  onExpand,
 }: AttemptCardProps): ReactNode {
   const [isQualityOpen, setIsQualityOpen] = useRecyclingState(false, [row.id]);
   const { fontScale } = useWindowDimensions();
@@ -52,16 +56,8 @@ export const AttemptCard = memo(function AttemptCard({
 
   return (
     <Card role="group" accessibilityLabel={`Attempt ${rowNumber}`} gap="sm" style={styles.card}>
+      <Text variant="small" color="secondaryText">{`Attempt ${rowNumber}`}</Text>
       <Row gap="sm" align="flex-start" wrap>
-        <Column gap="xs" style={cellStyle}>
-          <SelectButton
-            label="Trick"
-            value={row.trick?.name}
-            hasError={trickError !== undefined}
-            onPress={() => onOpenPicker({ row, field: 'trick' })}
-          />
-          <ErrorText message={trickError} />
-        </Column>
         <Column gap="xs" style={cellStyle}>
           <SelectButton
             label="Feature"
@@ -70,6 +66,15 @@ export const AttemptCard = memo(function AttemptCard({
             onPress={() => onOpenPicker({ row, field: 'feature' })}
           />
           <ErrorText message={featureError} />
+        </Column>
+        <Column gap="xs" style={cellStyle}>
+          <SelectButton
+            label="Trick"
+            value={row.trick?.name}
+            hasError={trickError !== undefined}
+            onPress={() => onOpenPicker({ row, field: 'trick' })}
+          />
+          <ErrorText message={trickError} />
         </Column>
       </Row>
       <Row gap="sm" wrap>
@@ -99,7 +104,7 @@ export const AttemptCard = memo(function AttemptCard({
         </Row>
       </Row>
       {isQualityOpen && (
-        <>
+        <Column gap="sm" onLayout={() => onExpand(rowNumber - 1)}>
           <ChipGroup
             label="Quality mark"
             values={MARKS}
@@ -113,7 +118,7 @@ export const AttemptCard = memo(function AttemptCard({
             size="compact"
             onPress={() => selectQuality(null)}
           />
-        </>
+        </Column>
       )}
     </Card>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { PickerModal } from '../../components/picker-modal';
+import type { Feature, TrickSelection } from '../../domain/model';
 import {
   type AttemptRow,
   listUnsavedTricks,
@@ -14,34 +15,49 @@ export type PickerTarget = { row: AttemptRow; field: 'trick' | 'feature' };
 type AttemptPickerProps = {
   target: PickerTarget;
   values: SessionFormValues;
+  /** The rows that the form opened with. Their features are offered even if they are retired. */
+  initialRows: AttemptRow[];
   onChange: (rowId: string, change: Partial<AttemptRow>) => void;
-  onClose: () => void;
+  /** Null closes the picker. */
+  onTargetChange: (target: PickerTarget | null) => void;
 };
 
+/** For a row without a trick, picking the feature continues to the trick in the same modal. */
 export function AttemptPicker({
   target: { row, field },
   values,
+  initialRows,
   onChange,
-  onClose,
+  onTargetChange,
 }: AttemptPickerProps): ReactNode {
-  function applySelection(change: Partial<AttemptRow>): void {
-    onChange(row.id, change);
-    onClose();
+  function closePicker(): void {
+    onTargetChange(null);
+  }
+
+  function selectFeature({ id: featureId }: Feature): void {
+    onChange(row.id, { featureId });
+    onTargetChange(row.trick ? null : { row: { ...row, featureId }, field: 'trick' });
+  }
+
+  function selectTrick(trick: TrickSelection): void {
+    onChange(row.id, { trick });
+    closePicker();
   }
 
   return (
-    <PickerModal title={`Pick a ${field}`} onClose={onClose}>
+    <PickerModal title={`Pick a ${field}`} onClose={closePicker}>
       {field === 'trick' ? (
         <TrickPicker
           featureId={row.featureId}
           unsavedTricks={listUnsavedTricks(values.attempts)}
-          onSelect={(trick) => applySelection({ trick })}
+          onSelect={selectTrick}
         />
       ) : (
         <FeaturePicker
           spotId={values.spotId}
-          onSelect={(feature) => applySelection({ featureId: feature.id })}
-          onClose={onClose}
+          includedFeatureIds={initialRows.flatMap(({ featureId }) => featureId ?? [])}
+          onSelect={selectFeature}
+          onClose={closePicker}
         />
       )}
     </PickerModal>

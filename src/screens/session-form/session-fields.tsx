@@ -2,15 +2,17 @@ import { type ReactNode, useState } from 'react';
 
 import { Column } from '../../components/flex';
 import { ChipField } from '../../components/form/chip-field';
-import { TextField } from '../../components/form/text-field';
 import type { SaveForm } from '../../components/form/use-save-form';
 import { Section } from '../../components/section';
+import { Text } from '../../components/text';
 import { createLookupById } from '../../domain/collections';
 import { formatLandingCount } from '../../domain/labels';
-import { MARKS, type Spot } from '../../domain/model';
+import type { Spot } from '../../domain/model';
+import { countResults } from '../../domain/quick-log';
 import type { SessionFormValues } from '../../domain/session-form';
 import { SPACING } from '../../theme/dimensions';
 import { DateField } from './date-field';
+import { ReviewFields } from './review-fields';
 
 const SPOT_CHANGE_ERROR =
   "This session has attempts on this spot's features. Remove them to change the spot.";
@@ -25,11 +27,11 @@ export function SessionFields({
   const { values, errors, setField } = form;
   const [isSpotChangeBlocked, setIsSpotChangeBlocked] = useState(false);
   const getSpot = createLookupById(spots);
-  const attemptCount = values.attempts.length;
-  const landingCount = values.attempts.filter((row) => row.landed).length;
+  const hasAttempts = values.attempts.length > 0;
+  const counts = countResults(values.attempts.map((row) => row.landed));
 
   function selectSpot(spotId: string): void {
-    const isBlocked = attemptCount > 0 && spotId !== values.spotId;
+    const isBlocked = hasAttempts && spotId !== values.spotId;
     setIsSpotChangeBlocked(isBlocked);
     if (!isBlocked) setField('spotId', spotId);
   }
@@ -46,31 +48,19 @@ export function SessionFields({
         values={spots.map((spot) => spot.id)}
         selectedValue={values.spotId}
         getLabel={(spotId) => getSpot(spotId).name}
-        error={isSpotChangeBlocked && attemptCount > 0 ? SPOT_CHANGE_ERROR : undefined}
+        error={isSpotChangeBlocked && hasAttempts ? SPOT_CHANGE_ERROR : undefined}
         onSelect={selectSpot}
       />
-      <ChipField
-        label="Session mark"
-        values={MARKS}
-        columnCount={5}
-        selectedValue={values.mark}
-        onSelect={(mark) => setField('mark', mark)}
-      />
-      <TextField
-        label="Notes"
-        placeholder="Snow, speed, what clicked"
-        multiline
-        value={values.notes}
-        error={errors.notes}
-        onChangeText={(notes) => setField('notes', notes)}
-      />
-      <Section
-        title={
-          attemptCount === 0
-            ? 'Attempts'
-            : `Attempts · ${formatLandingCount({ attemptCount, landingCount })}`
-        }
-      />
+      <ReviewFields form={form} />
+      {hasAttempts ? (
+        <Section title={`Attempts · ${formatLandingCount(counts)}`} />
+      ) : (
+        <Section title="Attempts">
+          <Text variant="caption" color="secondaryText">
+            None yet. A session saves without them too.
+          </Text>
+        </Section>
+      )}
     </Column>
   );
 }

@@ -8,10 +8,10 @@ import { NoSpotsState } from '../spot-library/no-spots-state';
 import { SessionForm } from './session-form';
 
 export function SessionFormScreen(): ReactNode {
-  const { sessionId, spotId, featureId } = useLocalSearchParams<SessionFormTarget>();
+  const { sessionId, draftId, spotId, featureId } = useLocalSearchParams<SessionFormTarget>();
   return (
-    <QueryContent query={useSessionFormData({ sessionId, spotId, featureId })}>
-      {(formData) => (formData ? <SessionForm {...formData} /> : <NoSpotsState />)}
+    <QueryContent query={useSessionFormData({ sessionId, draftId, spotId, featureId })}>
+      {(formData) => (formData ? <SessionForm data={formData} /> : <NoSpotsState />)}
     </QueryContent>
   );
 }

@@ -1,42 +1,55 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { Stack } from 'expo-router';
-import { getIn } from 'formik';
+import { router, Stack } from 'expo-router';
+import { type FormikErrors, getIn } from 'formik';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useRef, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/button';
 import { FormFooter } from '../../components/form/form-footer';
 import { FormScrollView } from '../../components/form/form-scroll-view';
-import { useSaveForm } from '../../components/form/use-save-form';
 import { QueryContent } from '../../components/query-content';
 import type { SessionFormData } from '../../database/session-form';
-import { getLocalDate } from '../../domain/dates';
 import {
   appendAttemptRow,
   type AttemptRow,
-  createSessionFormSchema,
   removeAttemptRow,
+  type SessionFormValues,
   updateAttemptRow,
 } from '../../domain/session-form';
 import { useSpotFeatures } from '../../queries/features';
-import { useSaveSession } from '../../queries/sessions';
-import { useServices } from '../../services/services-context';
 import { SPACING } from '../../theme/dimensions';
+import { SessionDraftList } from '../sessions/session-draft-list';
 import { AttemptCard } from './attempt-card';
 import { AttemptPicker, type PickerTarget } from './attempt-picker';
 import { SessionFields } from './session-fields';
+import { useSessionForm } from './use-session-form';
 
-export function SessionForm({ initialValues, storedDate, spots }: SessionFormData): ReactNode {
-  const { getCurrentTime } = useServices();
-  const saveSession = useSaveSession();
+export function SessionForm({ data }: { data: SessionFormData }): ReactNode {
+  // A refetch can resolve to another session, for example after midnight. The form keeps its own.
+  const [initialData] = useState(data);
+  const { initialValues, storedDate, newRowIndex } = initialData;
   const listRef = useRef<FlashListRef<AttemptRow>>(null);
   const [pickerTarget, setPickerTarget] = useState<PickerTarget | null>(null);
-  const form = useSaveForm({
-    initialValues,
-    validationSchema: () => createSessionFormSchema(getLocalDate(getCurrentTime()), storedDate),
-    save: saveSession.mutateAsync,
-    successMessage: 'Session saved',
-  });
+
+  function scrollToFirstError({ attempts, ...fieldErrors }: FormikErrors<SessionFormValues>): void {
+    Keyboard.dismiss();
+    if (Array.isArray(attempts) && Object.keys(fieldErrors).length === 0) {
+      const index = attempts.findIndex(Boolean);
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    } else {
+      listRef.current?.scrollToTop({ animated: false });
+    }
+  }
+
+  function scrollRowIntoView(index: number): void {
+    const list = listRef.current;
+    if (list && index >= list.computeVisibleIndices().endIndex) {
+      void list.scrollToIndex({ index, viewPosition: 1, animated: true });
+    }
+  }
+
+  const form = useSessionForm(initialData, scrollToFirstError);
   const { values, errors, setValues } = form;
 
   function changeRow(rowId: string, change: Partial<AttemptRow>): void {
@@ -57,40 +70,62 @@ export function SessionForm({ initialValues, storedDate, spots }: SessionFormDat
       <Stack.Screen options={{ title: storedDate ? 'Edit session' : 'New session' }} />
       <QueryContent query={useSpotFeatures(values.spotId)}>
         {(features) => (
-          <FlashList
-            ref={listRef}
-            data={values.attempts}
-            keyExtractor={(row) => row.id}
-            renderScrollComponent={FormScrollView}
-            contentContainerStyle={{ padding: SPACING.lg }}
-            ListHeaderComponent={<SessionFields form={form} spots={spots} />}
-            ListFooterComponent={
-              <Button label="Add attempt" variant="tonal" icon={Plus} onPress={addRow} />
-            }
-            renderItem={({ item: row, index }) => (
-              <AttemptCard
-                row={row}
-                rowNumber={index + 1}
-                featureName={features.find((feature) => feature.id === row.featureId)?.name}
-                trickError={getIn(errors, `attempts[${index}].trick`)}
-                featureError={getIn(errors, `attempts[${index}].featureId`)}
-                onOpenPicker={setPickerTarget}
-                onChange={changeRow}
-                onRemove={removeRow}
-              />
-            )}
-          />
+          <>
+            <FlashList
+              ref={listRef}
+              data={values.attempts}
+              keyExtractor={(row) => row.id}
+              initialScrollIndex={newRowIndex}
+              renderScrollComponent={FormScrollView}
+              contentContainerStyle={styles.list}
+              ListHeaderComponent={
+                <>
+                  <SessionDraftList
+                    drafts={storedDate ? [] : data.drafts.filter(({ id }) => id !== values.id)}
+                    navigate={router.replace}
+                  />
+                  <SessionFields form={form} spots={data.spots} />
+                </>
+              }
+              renderItem={({ item: row, index }) => (
+                <AttemptCard
+                  row={row}
+                  rowNumber={index + 1}
+                  featureName={features.find((feature) => feature.id === row.featureId)?.name}
+                  trickError={getIn(errors, `attempts[${index}].trick`)}
+                  featureError={getIn(errors, `attempts[${index}].featureId`)}
+                  onOpenPicker={setPickerTarget}
+                  onChange={changeRow}
+                  onRemove={removeRow}
+                  onExpand={scrollRowIntoView}
+                />
+              )}
+            />
+            <Button
+              label="Add attempt"
+              variant="tonal"
+              icon={Plus}
+              onPress={addRow}
+              style={styles.addButton}
+            />
+            <FormFooter submit={form.submit} submitError={form.submitError} />
+          </>
         )}
       </QueryContent>
-      <FormFooter submit={form.submit} submitError={form.submitError} />
       {pickerTarget && (
         <AttemptPicker
           target={pickerTarget}
           values={values}
+          initialRows={initialValues.attempts}
           onChange={changeRow}
-          onClose={() => setPickerTarget(null)}
+          onTargetChange={setPickerTarget}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  addButton: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+});

@@ -7,9 +7,11 @@ import { ActionBar } from '../../components/action-bar';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { QueryContent } from '../../components/query-content';
+import { useSessionDrafts } from '../../queries/session-drafts';
 import { useSessionSummaries } from '../../queries/sessions';
 import { SPACING } from '../../theme/dimensions';
 import { SessionCard } from './session-card';
+import { SessionDraftList } from './session-draft-list';
 
 const PAGE_SIZE = 50;
 
@@ -20,34 +22,43 @@ const NEW_SESSION_ACTION = {
 
 export function SessionsScreen(): ReactNode {
   const [limit, setLimit] = useState(PAGE_SIZE);
+  const draftsQuery = useSessionDrafts();
+  const sessionsQuery = useSessionSummaries(limit);
   return (
     <>
       <Stack.Screen options={{ title: 'Sessions' }} />
-      <QueryContent query={useSessionSummaries(limit)}>
-        {(sessions) =>
-          sessions.length === 0 ? (
-            <EmptyState
-              icon={CalendarDays}
-              title="No sessions yet"
-              message="Every day you log shows up here, ready to edit."
-              action={NEW_SESSION_ACTION}
-            />
-          ) : (
-            <>
-              <FlashList
-                data={sessions}
-                keyExtractor={(session) => session.id}
-                renderItem={({ item }) => <SessionCard session={item} />}
-                onEndReached={() => setLimit(sessions.length + PAGE_SIZE)}
-                maintainVisibleContentPosition={{ disabled: true }}
-                contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
-              />
-              <ActionBar>
-                <Button {...NEW_SESSION_ACTION} grow />
-              </ActionBar>
-            </>
-          )
-        }
+      <QueryContent query={draftsQuery}>
+        {(drafts) => (
+          <QueryContent query={sessionsQuery}>
+            {(sessions) =>
+              sessions.length === 0 && drafts.length === 0 ? (
+                <EmptyState
+                  icon={CalendarDays}
+                  title="No sessions yet"
+                  message="Every day you log shows up here, ready to edit."
+                  action={NEW_SESSION_ACTION}
+                />
+              ) : (
+                <>
+                  <FlashList
+                    data={sessions}
+                    keyExtractor={(session) => session.id}
+                    renderItem={({ item }) => <SessionCard session={item} />}
+                    ListHeaderComponent={
+                      <SessionDraftList drafts={drafts} navigate={router.navigate} />
+                    }
+                    onEndReached={() => setLimit(sessions.length + PAGE_SIZE)}
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
+                  />
+                  <ActionBar>
+                    <Button {...NEW_SESSION_ACTION} grow />
+                  </ActionBar>
+                </>
+              )
+            }
+          </QueryContent>
+        )}
       </QueryContent>
     </>
   );

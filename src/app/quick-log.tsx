@@ -1,0 +1,1 @@
+export { QuickLogScreen as default } from '../screens/quick-log/quick-log-screen';

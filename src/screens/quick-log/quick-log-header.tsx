@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/button';
+import { IconButton } from '../../components/icon-button';
+import { ScreenHeader } from '../../components/screen-header';
+
+type QuickLogHeaderProps = {
+  spotName: string;
+  /** The session whose mark and notes Done offers. Without one, Done only leaves the screen. */
+  sessionId: string | undefined;
+  canEdit: boolean;
+  isEditing: boolean;
+  onEditingChange: (isEditing: boolean) => void;
+};
+
+export function QuickLogHeader({
+  spotName,
+  sessionId,
+  canEdit,
+  isEditing,
+  onEditingChange,
+}: QuickLogHeaderProps): ReactNode {
+  function finishLogging(): void {
+    if (sessionId) router.navigate(`/session-review?sessionId=${sessionId}`);
+    else router.back();
+  }
+
+  return isEditing ? (
+    <ScreenHeader title="Edit line" subtitle={spotName}>
+      <Button label="Done" size="compact" onPress={() => onEditingChange(false)} />
+    </ScreenHeader>
+  ) : (
+    <ScreenHeader title="Quick log" subtitle={spotName}>
+      {canEdit && (
+        <IconButton
+          label="Edit line"
+          icon={Pencil}
+          color="accent"
+          onPress={() => onEditingChange(true)}
+        />
+      )}
+      <Button label="Done" variant="tonal" size="compact" onPress={finishLogging} />
+    </ScreenHeader>
+  );
+}
