@@ -1,3 +1,4 @@
+import { findCatalogueTrick } from '../../src/domain/catalogue/catalogue';
 import type { FeatureType, Risk } from '../../src/domain/model';
 
 type FeatureTemplate = [name: string, type: FeatureType, risk: Risk, x: number, y: number];
@@ -29,41 +30,47 @@ export const SPOT_TEMPLATES: { name: string; features: FeatureTemplate[] }[] = [
   },
 ];
 
-const JIB_TYPES: FeatureType[] = ['box', 'rail', 'kinkedRail'];
-
 /** In the order in which the generated rider learns them. */
-export const TRICK_TEMPLATES: [name: string, difficulty: number, types: FeatureType[]][] = [
-  ['50-50', 1, JIB_TYPES],
-  ['Straight air', 1, ['jump']],
-  ['Indy', 2, ['jump', 'pipe']],
-  ['Boardslide', 2, JIB_TYPES],
-  ['Nose press', 2, ['box', 'rail']],
-  ['Frontside 180', 2, ['jump']],
-  ['Backside 180', 2, ['jump']],
-  ['Tail press', 2, ['box', 'rail']],
-  ['Method', 3, ['jump', 'pipe']],
-  ['Frontside 360', 3, ['jump', 'pipe']],
-  ['Frontside boardslide', 3, JIB_TYPES],
-  ['Melon', 2, ['jump', 'pipe']],
-  ['Tail tap', 2, ['other', 'wall']],
-  ['Wallride', 2, ['wall']],
-  ['Tail grab', 2, ['jump', 'pipe']],
-  ['Nose bonk', 2, ['other']],
-  ['Backside 360', 3, ['jump', 'pipe']],
-  ['Stalefish', 3, ['jump', 'pipe']],
-  ['Cab 180', 2, ['jump']],
-  ['Frontside lipslide', 3, JIB_TYPES],
-  ['Alley-oop', 3, ['pipe']],
-  ['Noseslide', 3, JIB_TYPES],
-  ['Tailslide', 3, JIB_TYPES],
-  ['Frontside 540', 4, ['jump', 'pipe']],
-  ['Backside 540', 4, ['jump', 'pipe']],
-  ['Boardslide 270 out', 4, JIB_TYPES],
-  ['Backflip', 4, ['jump']],
-  ['Frontside 720', 5, ['jump']],
-  ['Backside 720', 5, ['jump']],
-  ['McTwist', 5, ['pipe']],
+const TRICK_NAMES = [
+  '50-50',
+  'Straight air',
+  'Indy',
+  'Boardslide',
+  'Nose press',
+  'Frontside 180',
+  'Backside 180',
+  'Tail press',
+  'Method',
+  'Frontside 360',
+  'Frontside boardslide',
+  'Melon',
+  'Tail tap',
+  'Wallride',
+  'Tail grab',
+  'Nose bonk',
+  'Backside 360',
+  'Stalefish',
+  'Cab 180',
+  'Frontside lipslide',
+  'Alley-oop',
+  'Noseslide',
+  'Tailslide',
+  'Frontside 540',
+  'Backside 540',
+  'Boardslide 270 out',
+  'Backflip',
+  'Frontside 720',
+  'Backside 720',
+  'McTwist',
 ];
+
+type TrickTemplate = [name: string, difficulty: number, types: FeatureType[]];
+
+export const TRICK_TEMPLATES = TRICK_NAMES.map((name): TrickTemplate => {
+  const trick = findCatalogueTrick(name);
+  if (!trick) throw new Error(`name ${name} is not in the catalogue`);
+  return [name, trick.difficulty, trick.featureTypes];
+});
 
 export const SESSION_NOTES = [
   '',
