@@ -81,6 +81,8 @@ export const INITIAL_SCHEMA = [
     ON attempt (sessionDate, sessionSequence, sequence, landed)`,
   `CREATE INDEX attemptByTrick
     ON attempt (trickId, sessionDate, sessionSequence, sequence, landed, quality)`,
+  `CREATE INDEX attemptByTrickAndResult
+    ON attempt (trickId, landed, quality)`,
   `CREATE INDEX attemptByFeature
     ON attempt (featureId, sessionDate, sessionSequence, sequence, landed)`,
   `CREATE INDEX attemptByFeatureAndTrick

@@ -2,31 +2,49 @@ import { createId } from '../domain/id';
 import type { AttemptStats, Trick, TrickProperties, TrickSelection } from '../domain/model';
 import { trickSchema } from '../domain/schemas';
 import { compareByName, createNameKey } from '../domain/text';
-import { ATTEMPT_STATS_COLUMNS } from './attempts';
+import { calculateTrickTrend, TREND_WINDOW_SIZE, type TrickTrend } from '../domain/trick-trend';
 import { insertRows } from './insert-rows';
 import { recalculateMilestones } from './milestones';
 import { listSessionDatesOfTrick } from './session-dates';
 import type { Reader, Transaction } from './transaction';
 
+type TrickStatsRow = Trick & AttemptStats & { recentLandingCount: number };
+
 /** A trick with its all-time figures. */
-export type TrickStats = Trick & AttemptStats;
+export type TrickStats = TrickStatsRow & { trend: TrickTrend };
+
+export type TrickMerge = { sourceId: string; destinationId: string };
+
+// Each subquery counts or seeks one index range, which is faster than aggregating a join.
+const SELECT_TRICK_STATS = `SELECT id, name, difficulty, createdAt,
+    (SELECT count(*) FROM attempt WHERE trickId = trick.id) AS attemptCount,
+    (SELECT count(*) FROM attempt WHERE trickId = trick.id AND landed = 1) AS landingCount,
+    (SELECT max(quality) FROM attempt WHERE trickId = trick.id AND landed = 1) AS bestMark,
+    (SELECT total(landed) FROM (
+       SELECT landed FROM attempt WHERE trickId = trick.id
+       ORDER BY sessionDate DESC, sessionSequence DESC, sequence DESC LIMIT ${TREND_WINDOW_SIZE}
+    )) AS recentLandingCount
+  FROM trick`;
+
+function addTrend(row: TrickStatsRow): TrickStats {
+  return { ...row, trend: calculateTrickTrend(row, row.recentLandingCount) };
+}
 
 export async function listTricks(reader: Reader): Promise<Trick[]> {
   const tricks = await reader.selectAll<Trick>('SELECT id, name, difficulty, createdAt FROM trick');
   return tricks.sort(compareByName);
 }
 
-export function listTrickStats(reader: Reader): Promise<TrickStats[]> {
-  return reader.selectAll(
-    `SELECT trick.id, name, difficulty, trick.createdAt, ${ATTEMPT_STATS_COLUMNS}
-     FROM trick LEFT JOIN attempt ON trickId = trick.id GROUP BY trick.id`,
-  );
+export async function listTrickStats(reader: Reader): Promise<TrickStats[]> {
+  const rows = await reader.selectAll<TrickStatsRow>(SELECT_TRICK_STATS);
+  return rows.map(addTrend);
 }
 
-export function getTrickAttemptStats(reader: Reader, trickId: string): Promise<AttemptStats> {
-  return reader.selectOne(`SELECT ${ATTEMPT_STATS_COLUMNS} FROM attempt WHERE trickId = ?`, [
+export async function findTrickStats(reader: Reader, trickId: string): Promise<TrickStats | null> {
+  const row = await reader.selectOptional<TrickStatsRow>(`${SELECT_TRICK_STATS} WHERE id = ?`, [
     trickId,
   ]);
+  return row && addTrend(row);
 }
 
 export function insertTricks(transaction: Transaction, tricks: Trick[]): Promise<void> {
@@ -86,5 +104,25 @@ export async function updateTrick(
 export async function deleteTrick(transaction: Transaction, trickId: string): Promise<void> {
   const affectedDates = await listSessionDatesOfTrick(transaction, trickId);
   await transaction.execute('DELETE FROM trick WHERE id = ?', [trickId]);
+  await recalculateMilestones(transaction, affectedDates);
+}
+
+/** Moves the source's attempts and Quick log rows to the destination, and deletes the source. */
+export async function mergeTricks(
+  transaction: Transaction,
+  { sourceId, destinationId }: TrickMerge,
+): Promise<void> {
+  if (sourceId === destinationId) throw new Error(`sourceId ${sourceId} equals destinationId`);
+  // Throws for an unknown destinationId, which no foreign key catches when the source is unused.
+  await transaction.selectOne('SELECT id FROM trick WHERE id = ?', [destinationId]);
+  const affectedDates = await listSessionDatesOfTrick(transaction, sourceId);
+  const parameters = [destinationId, sourceId];
+  await transaction.execute('UPDATE attempt SET trickId = ? WHERE trickId = ?', parameters);
+  // OR IGNORE skips a row that the destination already has; the cascade then deletes it.
+  await transaction.execute(
+    'UPDATE OR IGNORE quickLogRow SET trickId = ? WHERE trickId = ?',
+    parameters,
+  );
+  await transaction.execute('DELETE FROM trick WHERE id = ?', [sourceId]);
   await recalculateMilestones(transaction, affectedDates);
 }

@@ -1,17 +1,19 @@
+import { getTrickDetails, type TrickDetails } from '../database/trick-details';
 import { getTrickOptionsData } from '../database/trick-options';
 import {
   createTrick,
   deleteTrick,
-  getTrickAttemptStats,
   listTricks,
   listTrickStats,
+  mergeTricks,
+  type TrickMerge,
   type TrickStats,
   updateTrick,
 } from '../database/tricks';
-import type { AttemptStats, Trick, TrickProperties } from '../domain/model';
+import type { Trick, TrickProperties } from '../domain/model';
 import type { TrickOptionsData } from '../domain/trick-options';
 import { type Mutation, useDatabaseMutation } from './use-database-mutation';
-import { type Query, useDatabaseQuery, useLazyDatabaseQuery } from './use-database-query';
+import { type Query, useDatabaseQuery } from './use-database-query';
 
 export function useTricks(): Query<Trick[]> {
   return useDatabaseQuery(['tricks'], listTricks);
@@ -27,8 +29,8 @@ export function useTrickStats(): Query<TrickStats[]> {
   return useDatabaseQuery(['trickStats'], listTrickStats);
 }
 
-export function useGetTrickAttemptStats(): Mutation<string, AttemptStats> {
-  return useLazyDatabaseQuery(getTrickAttemptStats);
+export function useTrickDetails(trickId: string): Query<TrickDetails | null> {
+  return useDatabaseQuery(['trickDetails', trickId], (reader) => getTrickDetails(reader, trickId));
 }
 
 export function useCreateTrick(): Mutation<TrickProperties, string> {
@@ -37,6 +39,10 @@ export function useCreateTrick(): Mutation<TrickProperties, string> {
 
 export function useUpdateTrick(): Mutation<TrickProperties & { id: string }> {
   return useDatabaseMutation(updateTrick);
+}
+
+export function useMergeTricks(): Mutation<TrickMerge> {
+  return useDatabaseMutation(mergeTricks);
 }
 
 export function useDeleteTrick(): Mutation<string> {

@@ -17,7 +17,7 @@ export const GRABS: CatalogueRow[] = [
   ['Tail grab', 2, JUMP_AND_PIPE, ['Indy']],
   ['Method', 3, JUMP_AND_PIPE, ['Melon'], ['Method air', 'Method grab']],
   ['Stalefish', 3, JUMP_AND_PIPE, ['Melon'], ['Stale', 'Stalefish grab']],
-  ['Nosebone', 3, JUMP_AND_PIPE, ['Indy'], ['Indy nosebone', 'Indy poke']],
+  ['Nosebone', 3, JUMP_AND_PIPE, ['Indy', 'Melon'], ['Indy nosebone', 'Indy poke']],
   ['Japan', 3, JUMP_AND_PIPE, ['Weddle'], ['Japan air', 'Japan grab']],
   ['Crail', 3, JUMP_AND_PIPE, ['Nose grab'], ['Crail grab']],
   ['Seatbelt', 3, JUMP_AND_PIPE, ['Tail grab'], ['Seatbelt grab']],

@@ -11,30 +11,30 @@ export type CatalogueTrick = TrickProperties & {
   /** Names of other catalogue tricks. */
   prerequisites: string[];
   shortNames: string[];
-  isInverted: boolean;
+  family: (typeof FAMILIES)[number][0];
 };
 
 const FAMILIES = [
-  SLIDES,
-  GRABS,
-  SPINS,
-  PRESSES,
-  STRAIGHT_AIRS,
-  TAPS,
-  PIPE_TRICKS,
-  WALL_TRICKS,
-  FLIPS,
-];
+  ['slide', SLIDES],
+  ['grab', GRABS],
+  ['spin', SPINS],
+  ['press', PRESSES],
+  ['straightAir', STRAIGHT_AIRS],
+  ['tap', TAPS],
+  ['pipe', PIPE_TRICKS],
+  ['wall', WALL_TRICKS],
+  ['flip', FLIPS],
+] as const;
 
 /** Easiest first. Tricks of equal difficulty keep the order of `FAMILIES` and of their rows. */
-export const CATALOGUE: CatalogueTrick[] = FAMILIES.flatMap((rows) =>
+export const CATALOGUE: CatalogueTrick[] = FAMILIES.flatMap(([family, rows]) =>
   rows.map(([name, difficulty, featureTypes, prerequisites, shortNames = []]) => ({
     name,
     difficulty,
     featureTypes,
     prerequisites,
     shortNames,
-    isInverted: rows === FLIPS,
+    family,
   })),
 ).sort((first, second) => first.difficulty - second.difficulty);
 

@@ -32,6 +32,7 @@ export function NewTrickCard({ name: typedName, onCreate }: NewTrickCardProps): 
           />
           <Button
             label={`Create "${name}"`}
+            variant="tonal"
             size="compact"
             onPress={() => onCreate({ id: null, name, difficulty })}
           />

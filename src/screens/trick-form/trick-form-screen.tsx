@@ -1,91 +1,107 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 
-import { Button } from '../../components/button';
 import { ChipField } from '../../components/form/chip-field';
 import { FormScreen } from '../../components/form/form-screen';
 import { TextField } from '../../components/form/text-field';
 import { useSaveForm } from '../../components/form/use-save-form';
 import { QueryContent } from '../../components/query-content';
-import { useConfirmDeletion } from '../../components/use-confirm-deletion';
-import { formatDeletionQuestion } from '../../domain/labels';
-import { type AttemptStats, DIFFICULTIES, type Trick } from '../../domain/model';
-import { createTrickFormSchema } from '../../domain/trick-form';
-import {
-  useCreateTrick,
-  useDeleteTrick,
-  useGetTrickAttemptStats,
-  useTricks,
-  useUpdateTrick,
-} from '../../queries/tricks';
+import type { TrickStats } from '../../database/tricks';
+import { DIFFICULTIES, type Trick } from '../../domain/model';
+import { formatCount } from '../../domain/text';
+import { createTrickFormSchema, getDefaultDifficulty } from '../../domain/trick-form';
+import { listSynonymousTricks } from '../../domain/trick-search';
+import { useCreateTrick, useTrickStats, useUpdateTrick } from '../../queries/tricks';
+import { CatalogueSuggestions } from './catalogue-suggestions';
 
-function DeleteTrickButton({ trick }: { trick: Trick }): ReactNode {
-  const confirmDeletion = useConfirmDeletion();
-  const getAttemptStats = useGetTrickAttemptStats();
-  const deleteTrick = useDeleteTrick();
-
-  function confirmTrickDeletion({ attemptCount }: AttemptStats): void {
-    confirmDeletion(formatDeletionQuestion(trick.name, attemptCount), () =>
-      deleteTrick.mutate(trick.id, { onSuccess: () => router.back() }),
-    );
-  }
-
+function formatSynonymHint(name: string, otherTricks: Trick[]): string | undefined {
+  const [synonym] = listSynonymousTricks(otherTricks, name);
   return (
-    <Button
-      label="Delete"
-      variant="destructive"
-      onPress={() => getAttemptStats.mutate(trick.id, { onSuccess: confirmTrickDeletion })}
-    />
+    synonym && `You already have this trick as ${synonym.name}. Use that to keep one land rate.`
   );
 }
 
-function TrickForm({
-  trickId,
-  tricks,
-}: {
-  trickId: string | undefined;
-  tricks: Trick[];
-}): ReactNode {
+function formatDifficultyHint(difficulty: number, stored: TrickStats | undefined): string {
+  if (!stored || stored.attemptCount === 0 || stored.difficulty === difficulty) {
+    return '1 is a first-day trick, 5 is the hardest you would try.';
+  }
+  return `This rescores ${formatCount(stored.attemptCount, 'attempt')}. Your style score and milestones may change.`;
+}
+
+type TrickFormProps = {
+  /** Undefined for a new trick. */
+  trick: TrickStats | undefined;
+  otherTricks: Trick[];
+  newName: string;
+};
+
+function TrickForm({ trick, otherTricks, newName }: TrickFormProps): ReactNode {
   const createTrick = useCreateTrick();
   const updateTrick = useUpdateTrick();
-  const trick = tricks.find(({ id }) => id === trickId);
-  const otherNames = tricks.filter(({ id }) => id !== trickId).map(({ name }) => name);
+  const [isDifficultySelected, setIsDifficultySelected] = useState(trick !== undefined);
   const form = useSaveForm({
-    initialValues: { name: trick?.name ?? '', difficulty: trick?.difficulty ?? 1 },
-    validationSchema: createTrickFormSchema(otherNames),
+    initialValues: {
+      name: trick?.name ?? newName,
+      difficulty: trick?.difficulty ?? getDefaultDifficulty(newName),
+    },
+    validationSchema: createTrickFormSchema(otherTricks.map(({ name }) => name)),
     save: (values) =>
       trick
         ? updateTrick.mutateAsync({ ...values, id: trick.id })
         : createTrick.mutateAsync(values),
     successMessage: 'Trick saved',
   });
+
+  function changeName(name: string): void {
+    const difficulty = isDifficultySelected ? form.values.difficulty : getDefaultDifficulty(name);
+    void form.setValues({ name, difficulty });
+  }
+
+  function selectDifficulty(difficulty: number): void {
+    setIsDifficultySelected(true);
+    form.setField('difficulty', difficulty);
+  }
+
   return (
-    <FormScreen title={trickId ? 'Edit trick' : 'New trick'} form={form}>
+    <FormScreen title={trick ? 'Edit trick' : 'New trick'} form={form}>
       <TextField
         label="Name"
-        autoFocus={!trickId}
+        autoFocus={!trick}
         autoCorrect={false}
         value={form.values.name}
+        hint={form.errors.name ? undefined : formatSynonymHint(form.values.name, otherTricks)}
         error={form.errors.name}
-        onChangeText={(name) => form.setField('name', name)}
+        onChangeText={changeName}
       />
       <ChipField
         label="Difficulty"
-        hint="1 is a first-day trick, 5 is the hardest you would try."
+        hint={formatDifficultyHint(form.values.difficulty, trick)}
         values={DIFFICULTIES}
         selectedValue={form.values.difficulty}
-        onSelect={(difficulty) => form.setField('difficulty', difficulty)}
+        onSelect={selectDifficulty}
       />
-      {trick && <DeleteTrickButton trick={trick} />}
+      {!trick && (
+        <CatalogueSuggestions
+          searchText={form.values.name}
+          storedTricks={otherTricks}
+          onSelect={form.setValues}
+        />
+      )}
     </FormScreen>
   );
 }
 
 export function TrickFormScreen(): ReactNode {
-  const { trickId } = useLocalSearchParams<{ trickId?: string }>();
+  const { trickId, name = '' } = useLocalSearchParams<{ trickId?: string; name?: string }>();
   return (
-    <QueryContent query={useTricks()}>
-      {(tricks) => <TrickForm trickId={trickId} tricks={tricks} />}
+    <QueryContent query={useTrickStats()}>
+      {(tricks) => (
+        <TrickForm
+          trick={tricks.find(({ id }) => id === trickId)}
+          otherTricks={tricks.filter(({ id }) => id !== trickId)}
+          newName={name}
+        />
+      )}
     </QueryContent>
   );
 }

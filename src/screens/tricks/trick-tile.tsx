@@ -4,16 +4,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
-import { Column } from '../../components/flex';
+import { Column, Row } from '../../components/flex';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import type { TrickStats } from '../../database/tricks';
 import { formatLandRate, NO_VALUE_LABEL } from '../../domain/fraction';
 import { formatLandingCount } from '../../domain/labels';
+import { TRICK_TREND_LABELS } from '../../domain/trick-trend';
 import { usePreferences } from '../../queries/preferences';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/dimensions';
 import { useColors } from '../../theme/use-colors';
 import { DifficultyMeter } from './difficulty-meter';
+import { TrendBadge } from './trend-badge';
 
 export const TILE_MARGIN = 5;
 
@@ -32,11 +34,12 @@ export function TrickTile({ trick }: { trick: TrickStats }): ReactNode {
 
   const landRate = formatLandRate(trick, rounding);
   const bestMark = trick.bestMark ?? NO_VALUE_LABEL;
+  const trend = TRICK_TREND_LABELS[trick.trend];
   const faceDescription = isFlipped ? `land rate ${landRate}` : `difficulty ${trick.difficulty}`;
   return (
     <View style={styles.tile}>
       <Touchable
-        accessibilityLabel={`${trick.name}, ${faceDescription}, best mark ${bestMark}`}
+        accessibilityLabel={`${trick.name}, ${faceDescription}, best mark ${bestMark}, ${trend}`}
         accessibilityHint="Flips the tile"
         onPress={() => setIsFlipped(!isFlipped)}
         style={styles.faces}
@@ -49,12 +52,15 @@ export function TrickTile({ trick }: { trick: TrickStats }): ReactNode {
             <Text variant="headline">{trick.name}</Text>
             <DifficultyMeter difficulty={trick.difficulty} />
           </Column>
-          <Column>
-            <Text variant="figure">{bestMark}</Text>
-            <Text variant="caption" color="secondaryText">
-              Best mark
-            </Text>
-          </Column>
+          <Row gap="xs" align="flex-end" justify="space-between" wrap>
+            <Column>
+              <Text variant="figure">{bestMark}</Text>
+              <Text variant="caption" color="secondaryText">
+                Best mark
+              </Text>
+            </Column>
+            <TrendBadge trend={trick.trend} />
+          </Row>
         </Animated.View>
         <Animated.View
           aria-hidden={!isFlipped}
@@ -76,13 +82,13 @@ export function TrickTile({ trick }: { trick: TrickStats }): ReactNode {
       </Touchable>
       {isFlipped && (
         <Touchable
-          accessibilityLabel="Edit"
+          accessibilityLabel="Details"
           accessibilityHint={trick.name}
-          onPress={() => router.navigate(`/trick-form?trickId=${trick.id}`)}
+          onPress={() => router.navigate(`/tricks/${trick.id}`)}
           style={styles.link}
         >
           <Text variant="label" color="onAccent">
-            Edit ›
+            Details ›
           </Text>
         </Touchable>
       )}
@@ -96,6 +102,7 @@ const styles = StyleSheet.create({
   face: {
     width: '100%',
     justifyContent: 'space-between',
+    gap: SPACING.xs,
     padding: SPACING.md,
     borderRadius: RADIUS.card,
     backfaceVisibility: 'hidden',

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -10,9 +11,11 @@ import { ChipGroup } from '../../components/form/chip-group';
 import { QueryContent } from '../../components/query-content';
 import { ScreenHeader } from '../../components/screen-header';
 import type { TrickStats } from '../../database/tricks';
+import { searchTricks } from '../../domain/trick-search';
 import { sortTricks, TRICK_SORT_KEYS, type TrickSortKey } from '../../domain/trick-sort';
 import { useTrickStats } from '../../queries/tricks';
 import { SPACING } from '../../theme/dimensions';
+import { TrickSearchField } from './trick-search-field';
 import { TILE_MARGIN, TrickTile } from './trick-tile';
 
 const SORT_LABELS: Record<TrickSortKey, string> = {
@@ -24,16 +27,19 @@ const SORT_LABELS: Record<TrickSortKey, string> = {
 /** Above this font scale a name no longer fits in half the screen's width. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
-function openTrickForm(): void {
-  router.navigate('/trick-form');
+function openTrickForm(name?: string): void {
+  router.navigate({ pathname: '/trick-form', params: { name } });
 }
 
 function TrickGrid({ tricks }: { tricks: TrickStats[] }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const [sortKey, setSortKey] = useState<TrickSortKey>('name');
+  const [searchText, setSearchText] = useState('');
+  const visibleTricks = searchTricks(sortTricks(tricks, sortKey), searchText);
   return (
     <>
       <View style={styles.controls}>
+        <TrickSearchField value={searchText} onChangeText={setSearchText} />
         <ChipGroup
           label="Sort by"
           values={TRICK_SORT_KEYS}
@@ -42,14 +48,27 @@ function TrickGrid({ tricks }: { tricks: TrickStats[] }): ReactNode {
           onSelect={setSortKey}
         />
       </View>
-      <FlashList
-        data={sortTricks(tricks, sortKey)}
-        numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
-        keyExtractor={(trick) => trick.id}
-        renderItem={({ item }) => <TrickTile trick={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.grid}
-      />
+      {visibleTricks.length === 0 ? (
+        <EmptyState
+          icon={SearchX}
+          title="No match"
+          message="None of your tricks goes by that name."
+          action={{ label: 'Add it as a trick', onPress: () => openTrickForm(searchText.trim()) }}
+        />
+      ) : (
+        <FlashList
+          // A new key resets the scroll offset, so that the first tiles of the new order are visible.
+          key={`${sortKey} ${searchText}`}
+          data={visibleTricks}
+          numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
+          keyExtractor={(trick) => trick.id}
+          renderItem={({ item }) => <TrickTile trick={item} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.grid}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+        />
+      )}
     </>
   );
 }
@@ -79,6 +98,6 @@ export function TricksScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   grid: { paddingHorizontal: SPACING.lg - TILE_MARGIN, paddingBottom: SPACING.md },
 });

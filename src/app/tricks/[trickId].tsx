@@ -1,0 +1,1 @@
+export { TrickDetailsScreen as default } from '../../screens/trick-details/trick-details-screen';
