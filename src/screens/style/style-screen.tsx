@@ -9,6 +9,7 @@ import { calculateBandProgress } from '../../domain/bands';
 import { calculateStyleScore } from '../../domain/style-score';
 import { usePreferences } from '../../queries/preferences';
 import { useStyleData } from '../../queries/style';
+import { NextTargets } from '../next-targets/next-targets';
 import { SeasonSelector } from '../season-selector/season-selector';
 import { useSelectedSeason } from '../season-selector/selected-season';
 import { BandGauge } from './band-gauge';
@@ -27,6 +28,7 @@ function StyleContent({ data }: { data: StyleData }): ReactNode {
         <SeasonComparison {...data} />
         <ScoreParts score={score} inputs={data.scoreInputs} />
       </Card>
+      {data.selection.isCurrent && <NextTargets />}
       <BandNotes band={progress.band} />
     </ScrollContent>
   );
