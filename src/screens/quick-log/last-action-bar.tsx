@@ -29,7 +29,7 @@ function describeStatus(action: QuickLogAction | undefined, hasError: boolean): 
     const detail = action ? `Last: ${describeAction(action).title}` : 'Nothing counted';
     return { title: SAVE_ERROR_MESSAGE, detail };
   }
-  return action ? describeAction(action) : { title: 'Ready to drop', detail: 'Every tap is saved' };
+  return action ? describeAction(action) : { title: 'Ready to drop', detail: 'Each tap saves' };
 }
 
 /** Dark in both themes. Its height does not depend on its content, so it never moves the rows. */
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
-    backgroundColor: DARK_COLORS.surface,
+    backgroundColor: DARK_COLORS.border,
   },
   status: { flex: 1, minHeight: TOUCH_TARGET.large, justifyContent: 'center', gap: 2 },
   title: { color: DARK_COLORS.text },

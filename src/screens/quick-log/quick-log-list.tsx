@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/button';
-import { Row } from '../../components/flex';
+import { Column, Row } from '../../components/flex';
 import { Text } from '../../components/text';
 import { formatLandingCount } from '../../domain/labels';
 import type { AttemptCounts } from '../../domain/model';
@@ -14,6 +14,8 @@ import { QuickLogCard } from './quick-log-card';
 import type { QuickLogActions } from './use-quick-log-actions';
 
 type QuickLogListProps = {
+  /** Scrolls with the rows: with a long spot name in large text, it can fill a small screen. */
+  header: ReactNode;
   rows: QuickLogRow[];
   todaysCounts: AttemptCounts;
   isEditing: boolean;
@@ -22,6 +24,7 @@ type QuickLogListProps = {
 };
 
 export function QuickLogList({
+  header,
   rows,
   todaysCounts,
   isEditing,
@@ -31,51 +34,54 @@ export function QuickLogList({
   const canLogAllRows = canLogLandingForEachRow(rows);
   return (
     // A list that fits must not bounce: a thumb that slides would drag it and cancel the press.
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.counts}>
-        {`${formatLandingCount(todaysCounts)} today`}
-      </Text>
-      {rows.map((row) => (
-        <QuickLogCard
-          key={`${row.featureId} ${row.trickId}`}
-          row={row}
-          isEditing={isEditing}
-          onLog={actions.logAttempt}
-          onRemove={actions.removeRow}
-        />
-      ))}
-      <Row gap="sm" wrap>
-        <Button
-          label="Add to line"
-          variant="tonal"
-          size="large"
-          icon={Plus}
-          grow
-          onPress={onAddRow}
-        />
-        {canLogAllRows && (
+    <ScrollView alwaysBounceVertical={false}>
+      {header}
+      <Column gap="sm" style={styles.content}>
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.counts}>
+          {`${formatLandingCount(todaysCounts)} today`}
+        </Text>
+        {rows.map((row) => (
+          <QuickLogCard
+            key={`${row.featureId} ${row.trickId}`}
+            row={row}
+            isEditing={isEditing}
+            onLog={actions.logAttempt}
+            onRemove={actions.removeRow}
+          />
+        ))}
+        <Row gap="sm" wrap>
           <Button
-            label="Clean lap"
-            accessibilityHint="Logs a landing on every row"
+            label="Add to line"
             variant="tonal"
             size="large"
-            icon={CheckCheck}
+            icon={Plus}
             grow
-            disabled={isEditing}
-            onPress={() => actions.logLandingForEachRow(rows)}
+            onPress={onAddRow}
           />
+          {canLogAllRows && (
+            <Button
+              label="Clean lap"
+              accessibilityHint="Logs a landing on every row"
+              variant="tonal"
+              size="large"
+              icon={CheckCheck}
+              grow
+              disabled={isEditing}
+              onPress={() => actions.logLandingForEachRow(rows)}
+            />
+          )}
+        </Row>
+        {!canLogAllRows && (
+          <Text variant="caption" color="secondaryText" align="center">
+            Keep one trick on each feature to log a clean lap in one tap.
+          </Text>
         )}
-      </Row>
-      {!canLogAllRows && (
-        <Text variant="caption" color="secondaryText" align="center">
-          Keep one trick on each feature to log a clean lap in one tap.
-        </Text>
-      )}
+      </Column>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   counts: { paddingHorizontal: SPACING.xs },
 });

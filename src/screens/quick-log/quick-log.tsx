@@ -31,25 +31,31 @@ export function QuickLog({ spot, rows, todaysCounts, todaysSessionId }: QuickLog
     setQualityTarget(undefined);
   }
 
+  const header = (
+    <QuickLogHeader
+      spotName={spot.name}
+      sessionId={todaysSessionId ?? lastSessionId}
+      canEdit={rows.length > 0}
+      isEditing={isEditing}
+      onEditingChange={setIsEditing}
+    />
+  );
   return (
     <Column grow>
       <Column grow>
-        <QuickLogHeader
-          spotName={spot.name}
-          sessionId={todaysSessionId ?? lastSessionId}
-          canEdit={rows.length > 0}
-          isEditing={isEditing}
-          onEditingChange={setIsEditing}
-        />
         {rows.length === 0 ? (
-          <EmptyState
-            icon={Route}
-            title="Build your line"
-            message="Pick the features on your lap and a trick for each. Then every attempt is one tap."
-            action={{ label: 'Add to line', onPress: () => setIsPickerOpen(true) }}
-          />
+          <>
+            {header}
+            <EmptyState
+              icon={Route}
+              title="Build your line"
+              message="Pick the features on your lap and a trick for each. Then every attempt is one tap."
+              action={{ label: 'Add to line', onPress: () => setIsPickerOpen(true) }}
+            />
+          </>
         ) : (
           <QuickLogList
+            header={header}
             rows={rows}
             todaysCounts={todaysCounts}
             isEditing={isEditing}

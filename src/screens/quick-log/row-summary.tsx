@@ -39,7 +39,7 @@ export function RowSummary({ row }: { row: QuickLogRow }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingVertical: 4 },
+  summary: { paddingVertical: 7 },
   trickName: { lineHeight: 20 },
   results: { gap: 3 },
 });

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { insertSession, insertSpot } from '../../../test/factories';
 import { insertSessionDraft } from '../../../test/logging-factories';
@@ -55,6 +56,17 @@ describe('writing', () => {
       expect.stringContaining('INTO sessionDraft'),
       'COMMIT',
     ]);
+  });
+
+  it('stores the draft at once when the app goes to the background', async () => {
+    const { database, draftUrl } = await createDatabaseWithDraft();
+    await renderApp(database, draftUrl);
+    await fillField('Notes', 'Slush');
+    const notifyStateChange = jest.mocked(AppState.addEventListener).mock.lastCall?.[1];
+
+    await act(async () => notifyStateChange?.('background'));
+
+    expect(await database.selectRows(SELECT_DRAFT_NOTES)).toEqual([{ notes: 'Slush' }]);
   });
 
   it('stores no draft for an unchanged form', async () => {
@@ -117,7 +129,7 @@ describe('discarding', () => {
     const { database } = await createDatabaseWithDraft();
     const services = await renderApp(database, '/sessions');
 
-    await pressButton('Discard');
+    await pressButton('Delete');
     await pressConfirmationAction(services, 'Delete');
 
     expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();

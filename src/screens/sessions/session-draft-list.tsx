@@ -46,7 +46,7 @@ export function SessionDraftList({ drafts, navigate }: SessionDraftListProps): R
             onPress={() => navigate(getDraftHref(draft))}
           />
           <Button
-            label="Discard"
+            label="Delete"
             accessibilityHint={summary}
             variant="destructive"
             size="compact"

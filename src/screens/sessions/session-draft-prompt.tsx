@@ -18,7 +18,7 @@ export function SessionDraftPrompt(): null {
         if (!draft) return;
         showConfirmation({
           title: 'Continue your unsaved session?',
-          message: `${formatDraftSummary(draft)}\n\nIt stays in Sessions until you save or discard it.`,
+          message: `${formatDraftSummary(draft)}\n\nIt stays in Sessions until you save or delete it.`,
           cancelLabel: 'Later',
           actions: [{ label: 'Continue', onPress: () => router.push(getDraftHref(draft)) }],
         });
