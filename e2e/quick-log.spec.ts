@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page, test } from '@playwright/test';
 
-import { createFirstSpot, fillField, getButton, tapButton } from './user-actions';
+import { createFirstSpot, fillField, getButton, startTapCounter, tapButton } from './user-actions';
 
 /** In the order of the sample dataset's map. */
 const ROWS = [
@@ -34,15 +34,6 @@ async function storeFiveRows(page: Page) {
     await tapButton(page, trickName);
   }
   await tapButton(page, 'Done');
-}
-
-/** Counts the touches that reach the page from now on. */
-function startTapCounter(page: Page) {
-  return page.evaluateHandle(() => {
-    const counter = { tapCount: 0 };
-    addEventListener('touchend', () => counter.tapCount++, { capture: true });
-    return counter;
-  });
 }
 
 /** Lands every row but the last. */

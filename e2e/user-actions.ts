@@ -30,3 +30,12 @@ export async function createFirstSpot(page: Page, name = 'North Park') {
   await tapButton(page, 'Save');
   await expect(getButton(page, 'Edit layout')).toBeVisible();
 }
+
+/** Counts the touches that reach the page from now on. */
+export function startTapCounter(page: Page) {
+  return page.evaluateHandle(() => {
+    const counter = { tapCount: 0 };
+    addEventListener('touchend', () => counter.tapCount++, { capture: true });
+    return counter;
+  });
+}
