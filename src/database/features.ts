@@ -29,19 +29,27 @@ const FEATURE_COLUMNS = [
   'retiredAt',
 ] as const;
 
-/** Includes retired features. Ordered from the top of the map to the bottom. */
-export async function listSpotFeatures(reader: Reader, spotId: string): Promise<SpotFeature[]> {
+/** Ordered from the top of the map to the bottom. */
+async function selectSpotFeatures(
+  reader: Reader,
+  spotId: string,
+  condition: 'true' | 'retiredAt IS NULL',
+): Promise<SpotFeature[]> {
   const rows = await reader.selectAll<SqlRow<SpotFeature>>(
     `SELECT *, EXISTS (SELECT 1 FROM attempt WHERE featureId = feature.id) AS isRidden
-     FROM feature WHERE spotId = ? ORDER BY y, x, id`,
+     FROM feature WHERE spotId = ? AND ${condition} ORDER BY y, x, id`,
     [spotId],
   );
   return rows.map((row) => ({ ...row, isRidden: row.isRidden === 1 }));
 }
 
-export async function listMapFeatures(reader: Reader, spotId: string): Promise<SpotFeature[]> {
-  const features = await listSpotFeatures(reader, spotId);
-  return features.filter((feature) => feature.retiredAt === null);
+/** Includes retired features. */
+export function listSpotFeatures(reader: Reader, spotId: string): Promise<SpotFeature[]> {
+  return selectSpotFeatures(reader, spotId, 'true');
+}
+
+export function listMapFeatures(reader: Reader, spotId: string): Promise<SpotFeature[]> {
+  return selectSpotFeatures(reader, spotId, 'retiredAt IS NULL');
 }
 
 export function findFeature(reader: Reader, featureId: string): Promise<Feature | null> {

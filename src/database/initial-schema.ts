@@ -36,6 +36,7 @@ export const INITIAL_SCHEMA = [
     retiredAt TEXT,
     UNIQUE (spotId, id)
   ) STRICT`,
+  'CREATE INDEX featureOnMap ON feature (spotId) WHERE retiredAt IS NULL',
 
   `CREATE TABLE trick (
     id TEXT PRIMARY KEY,
