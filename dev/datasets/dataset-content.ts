@@ -1,7 +1,7 @@
-import { findCatalogueTrick } from '../../src/domain/catalogue/catalogue';
+import { CATALOGUE, findCatalogueTrick } from '../../src/domain/catalogue/catalogue';
 import type { FeatureType, Risk } from '../../src/domain/model';
 
-type FeatureTemplate = [name: string, type: FeatureType, risk: Risk, x: number, y: number];
+export type FeatureTemplate = [name: string, type: FeatureType, risk: Risk, x: number, y: number];
 
 export const SPOT_TEMPLATES: { name: string; features: FeatureTemplate[] }[] = [
   {
@@ -30,8 +30,7 @@ export const SPOT_TEMPLATES: { name: string; features: FeatureTemplate[] }[] = [
   },
 ];
 
-/** In the order in which the generated rider learns them. */
-const TRICK_NAMES = [
+const FIRST_TRICK_NAMES = [
   '50-50',
   'Straight air',
   'Indy',
@@ -63,6 +62,13 @@ const TRICK_NAMES = [
   'Backside 720',
   'McTwist',
 ];
+
+const MAX_TRICK_COUNT = 80;
+
+/** In the order in which the generated rider learns them. */
+const TRICK_NAMES = [
+  ...new Set([...FIRST_TRICK_NAMES, ...CATALOGUE.map((trick) => trick.name)]),
+].slice(0, MAX_TRICK_COUNT);
 
 type TrickTemplate = [name: string, difficulty: number, types: FeatureType[]];
 

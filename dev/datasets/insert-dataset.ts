@@ -2,37 +2,36 @@ import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 import { insertAttempts } from '../../src/database/attempts';
-import { insertFeatures } from '../../src/database/features';
 import { recalculateAllMilestones } from '../../src/database/milestones';
 import { getPreferences } from '../../src/database/preferences';
 import { insertSessions } from '../../src/database/sessions';
-import { insertSpots } from '../../src/database/spots';
 import type { Transaction } from '../../src/database/transaction';
 import { insertTricks } from '../../src/database/tricks';
 import { formatIsoDate, parseIsoDate } from '../../src/domain/dates';
-import { DEFAULT_SIZES } from '../../src/domain/feature-defaults';
 import { createId } from '../../src/domain/id';
 import type {
   Attempt,
   Feature,
   FeatureType,
   IsoDate,
-  IsoTimestamp,
   Session,
   Trick,
 } from '../../src/domain/model';
 import { getSeasonOfDate } from '../../src/domain/season';
-import { SESSION_NOTES, SPOT_TEMPLATES, TRICK_TEMPLATES } from './dataset-content';
+import { SESSION_NOTES, TRICK_TEMPLATES } from './dataset-content';
+import { insertParks } from './insert-parks';
 
 export type DatasetSize = {
   seasonCount: number;
   sessionsPerSeason: number;
   attemptsPerSession: number;
+  /** The number of copies of a spot's template that stand side by side on its map. */
+  layoutCopyCount: number;
 };
 
 export const DATASET_SIZES = {
-  sample: { seasonCount: 1, sessionsPerSeason: 8, attemptsPerSession: 30 },
-  large: { seasonCount: 10, sessionsPerSeason: 50, attemptsPerSession: 100 },
+  sample: { seasonCount: 1, sessionsPerSeason: 8, attemptsPerSession: 30, layoutCopyCount: 1 },
+  large: { seasonCount: 10, sessionsPerSeason: 50, attemptsPerSession: 100, layoutCopyCount: 3 },
 } satisfies Record<string, DatasetSize>;
 
 /** Returns a number in [0, 1). */
@@ -63,60 +62,35 @@ function generateSessionDates(
   }).reverse();
 }
 
-async function insertSpotsWithFeatures(
-  transaction: Transaction,
-  createdAt: IsoTimestamp,
-): Promise<Feature[]> {
-  const allFeatures: Feature[] = [];
-  for (const [index, template] of SPOT_TEMPLATES.entries()) {
-    const spotId = createId();
-    const features = template.features.map(([name, type, risk, x, y]) => ({
-      id: createId(),
-      spotId,
-      name,
-      type,
-      risk,
-      x,
-      y,
-      rotation: 0,
-      ...DEFAULT_SIZES[type],
-      addedAt: createdAt,
-      retiredAt: null,
-    }));
-    await insertSpots(transaction, [
-      { id: spotId, name: template.name, createdAt, isActive: index === 0 },
-    ]);
-    await insertFeatures(transaction, features);
-    allFeatures.push(...features);
-  }
-  return allFeatures;
-}
-
-function generateAttempt(
+function generateAttempts(
   session: Session,
+  attemptCount: number,
   features: Feature[],
   tricks: DatasetTrick[],
   random: Random,
-): Attempt {
-  const rideableFeatures = features.filter(
-    (feature) =>
-      feature.risk !== 'extreme' && tricks.some((trick) => trick.types.includes(feature.type)),
-  );
-  const feature = pickItem(rideableFeatures, random);
-  const trick = pickItem(
-    tricks.filter(({ types }) => types.includes(feature.type)),
-    random,
-  );
-  const landed = random() < 1.02 - 0.15 * trick.difficulty;
-  return {
-    id: createId(),
-    sessionId: session.id,
-    trickId: trick.id,
-    featureId: feature.id,
-    landed,
-    quality: landed && random() < 0.3 ? pickItem([4, 5, 6, 6, 7, 7, 8, 9], random) : null,
-    createdAt: session.createdAt,
-  };
+): Attempt[] {
+  const options = features
+    .map((feature) => ({
+      feature,
+      suitableTricks: tricks.filter(({ types }) => types.includes(feature.type)),
+    }))
+    .filter(
+      ({ feature, suitableTricks }) => feature.risk !== 'extreme' && suitableTricks.length > 0,
+    );
+  return Array.from({ length: attemptCount }, () => {
+    const { feature, suitableTricks } = pickItem(options, random);
+    const trick = pickItem(suitableTricks, random);
+    const landed = random() < 1.02 - 0.15 * trick.difficulty;
+    return {
+      id: createId(),
+      sessionId: session.id,
+      trickId: trick.id,
+      featureId: feature.id,
+      landed,
+      quality: landed && random() < 0.3 ? pickItem([4, 5, 6, 6, 7, 7, 8, 9], random) : null,
+      createdAt: session.createdAt,
+    };
+  });
 }
 
 /** Fills an empty database. Everything but the ids depends only on `size` and today's date. */
@@ -127,7 +101,10 @@ export async function insertDataset(transaction: Transaction, size: DatasetSize)
   const dates = generateSessionDates(size, transaction.today, seasonStartMonth);
   const createdAt = `${dates[0]}T00:00:00.000Z`;
 
-  const allFeatures = await insertSpotsWithFeatures(transaction, createdAt);
+  const buildTimes = dates
+    .filter((_, index) => index % size.sessionsPerSeason === 0)
+    .map((date) => `${date}T00:00:00.000Z`);
+  const allFeatures = await insertParks(transaction, createdAt, buildTimes, size.layoutCopyCount);
   const tricks = TRICK_TEMPLATES.map(([name, difficulty, types]) => ({
     id: createId(),
     name,
@@ -141,9 +118,11 @@ export async function insertDataset(transaction: Transaction, size: DatasetSize)
   await insertTricks(transaction, listKnownTricks(dates.length - 1));
 
   for (const [index, date] of dates.entries()) {
+    const buildTime = buildTimes[Math.floor(index / size.sessionsPerSeason)];
+    const seasonFeatures = allFeatures.filter((feature) => feature.addedAt === buildTime);
     // Picking by feature makes the larger spot the more frequent one.
-    const { spotId } = pickItem(allFeatures, random);
-    const features = allFeatures.filter((feature) => feature.spotId === spotId);
+    const { spotId } = pickItem(seasonFeatures, random);
+    const features = seasonFeatures.filter((feature) => feature.spotId === spotId);
     const session = {
       id: createId(),
       spotId,
@@ -152,8 +131,12 @@ export async function insertDataset(transaction: Transaction, size: DatasetSize)
       notes: pickItem(SESSION_NOTES, random),
       createdAt: `${date}T12:00:00.000Z`,
     };
-    const attempts = Array.from({ length: size.attemptsPerSession }, () =>
-      generateAttempt(session, features, listKnownTricks(index), random),
+    const attempts = generateAttempts(
+      session,
+      size.attemptsPerSession,
+      features,
+      listKnownTricks(index),
+      random,
     );
     await insertSessions(transaction, [session]);
     await insertAttempts(transaction, attempts);
