@@ -1,10 +1,10 @@
 import { buildAttemptRow, insertFeature, insertSpot, insertTrick } from '../../test/factories';
 import { insertSessionDraft } from '../../test/logging-factories';
-import { createTestDatabase } from '../../test/test-database';
+import { createTestDatabase, type TestDatabase } from '../../test/test-database';
 import { deleteFeature } from './features';
 import { saveSession } from './save-session';
 import { findSessionDraft, listSessionDrafts } from './session-drafts';
-import { deleteTrick, updateTrick } from './tricks';
+import { deleteTrick, listTrickStats, mergeTricks, updateTrick } from './tricks';
 
 /** A draft with notes and one missed Indy of quality 4. */
 async function setUpDraft() {
@@ -92,4 +92,36 @@ it('has the current name of a renamed trick', async () => {
   await database.write((transaction) => updateTrick(transaction, renamedTrick));
 
   expect(await readDraft()).toMatchObject({ attempts: [{ trick: renamedTrick }] });
+});
+
+describe('after a merge of Indy into Indy grab', () => {
+  async function mergeIntoIndyGrab(database: TestDatabase, sourceId: string) {
+    const destinationId = await insertTrick(database, { name: 'Indy grab', difficulty: 3 });
+    await database.write((transaction) => mergeTricks(transaction, { sourceId, destinationId }));
+  }
+
+  it('saves a row of Indy as Indy grab, and does not recreate Indy', async () => {
+    const { database, trickId, readDraft } = await setUpDraft();
+    await mergeIntoIndyGrab(database, trickId);
+    const draft = await readDraft();
+
+    await database.write((transaction) => saveSession(transaction, draft));
+
+    expect(await database.read(listTrickStats)).toMatchObject([
+      { name: 'Indy grab', attemptCount: 1 },
+    ]);
+  });
+
+  it.each([
+    ['indy', 'Indy grab'],
+    ['Melon', 'Melon'],
+  ])('gives a row that has the name %s and no id the trick %s', async (trick, expectedName) => {
+    const { database, featureId, trickId, draft, readDraft } = await setUpDraft();
+    const attempts = [buildAttemptRow({ featureId, trick })];
+    await insertSessionDraft(database, { ...draft, attempts });
+
+    await mergeIntoIndyGrab(database, trickId);
+
+    expect(await readDraft()).toMatchObject({ attempts: [{ trick: { name: expectedName } }] });
+  });
 });

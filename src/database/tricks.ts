@@ -3,6 +3,7 @@ import type { AttemptStats, Trick, TrickProperties, TrickSelection } from '../do
 import { trickSchema } from '../domain/schemas';
 import { compareByName, createNameKey } from '../domain/text';
 import { calculateTrickTrend, TREND_WINDOW_SIZE, type TrickTrend } from '../domain/trick-trend';
+import { replaceTrickInDrafts } from './draft-tricks';
 import { insertRows } from './insert-rows';
 import { recalculateMilestones } from './milestones';
 import { listSessionDatesOfTrick } from './session-dates';
@@ -107,14 +108,16 @@ export async function deleteTrick(transaction: Transaction, trickId: string): Pr
   await recalculateMilestones(transaction, affectedDates);
 }
 
-/** Moves the source's attempts and Quick log rows to the destination, and deletes the source. */
+/** Deletes the source after moving its attempts, Quick log rows and draft rows to the destination. */
 export async function mergeTricks(
   transaction: Transaction,
   { sourceId, destinationId }: TrickMerge,
 ): Promise<void> {
   if (sourceId === destinationId) throw new Error(`sourceId ${sourceId} equals destinationId`);
-  // Throws for an unknown destinationId, which no foreign key catches when the source is unused.
-  await transaction.selectOne('SELECT id FROM trick WHERE id = ?', [destinationId]);
+  const destination = await transaction.selectOne<TrickSelection>(
+    'SELECT id, name, difficulty FROM trick WHERE id = ?',
+    [destinationId],
+  );
   const affectedDates = await listSessionDatesOfTrick(transaction, sourceId);
   const parameters = [destinationId, sourceId];
   await transaction.execute('UPDATE attempt SET trickId = ? WHERE trickId = ?', parameters);
@@ -123,6 +126,7 @@ export async function mergeTricks(
     'UPDATE OR IGNORE quickLogRow SET trickId = ? WHERE trickId = ?',
     parameters,
   );
+  await replaceTrickInDrafts(transaction, await listTricks(transaction), sourceId, destination);
   await transaction.execute('DELETE FROM trick WHERE id = ?', [sourceId]);
   await recalculateMilestones(transaction, affectedDates);
 }

@@ -66,11 +66,17 @@ export function removeAttemptRow(values: SessionFormValues, rowId: string): Sess
   return { ...values, attempts: values.attempts.filter((row) => row.id !== rowId) };
 }
 
-function refreshTrickSelection(selection: TrickSelection, tricks: Trick[]): TrickSelection {
+/** The trick with the selection's id, else with its name. */
+export function findStoredTrick(selection: TrickSelection, tricks: Trick[]): Trick | undefined {
   const nameKey = createNameKey(selection.name);
-  const stored =
+  return (
     tricks.find((trick) => trick.id === selection.id) ??
-    tricks.find((trick) => createNameKey(trick.name) === nameKey);
+    tricks.find((trick) => createNameKey(trick.name) === nameKey)
+  );
+}
+
+function refreshTrickSelection(selection: TrickSelection, tricks: Trick[]): TrickSelection {
+  const stored = findStoredTrick(selection, tricks);
   const { name, difficulty } = stored ?? selection;
   return { id: stored?.id ?? null, name, difficulty };
 }
