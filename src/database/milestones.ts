@@ -69,18 +69,20 @@ async function listReplaySessions(reader: Reader, range: DateRange): Promise<Rep
  */
 export async function advanceMilestones(transaction: Transaction, date: IsoDate): Promise<void> {
   const { seasonStartMonth } = await getPreferences(transaction);
-  const { startYear, startDate, endDate } = getSeasonOfDate(date, seasonStartMonth);
-  const achievedDates = replayMilestones(
-    await getSeasonTotals(transaction, { startDate, endDate: date }),
-    await listReplaySessions(transaction, { startDate: date, endDate }),
-  );
+  const season = getSeasonOfDate(date, seasonStartMonth);
+  const sessions = await listReplaySessions(transaction, { ...season, startDate: date });
+  const priorTotals = await getSeasonTotals(transaction, season, {
+    cutoffDate: date,
+    coverageInstants: sessions.flatMap((session) => session.lastAttemptAt ?? []),
+  });
+  const achievedDates = replayMilestones(priorTotals, sessions);
   await transaction.execute(
     // SQLite's grammar needs the WHERE clause to tell ON CONFLICT from a join constraint.
     `INSERT INTO milestoneRecord (seasonStartYear, key, achievedAt)
      SELECT ?, key, value FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET achievedAt = excluded.achievedAt
        WHERE excluded.achievedAt < achievedAt`,
-    [startYear, JSON.stringify(Object.fromEntries(achievedDates))],
+    [season.startYear, JSON.stringify(Object.fromEntries(achievedDates))],
   );
 }
 

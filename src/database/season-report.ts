@@ -33,22 +33,26 @@ async function listSpotActivity(reader: Reader, range: DateRange): Promise<SpotA
 }
 
 export async function getSeasonReport(reader: Reader, season: Season): Promise<SeasonReport> {
-  const totals = await getSeasonTotals(reader, season);
+  const isPastSeason = season.endDate <= reader.today;
+  // A past season uses the map as it was then, so rebuilding the park does not change it.
+  const getCoverageInstant = ({ lastAttemptAt }: SpotActivity): IsoTimestamp =>
+    isPastSeason && lastAttemptAt !== null ? lastAttemptAt : reader.now;
+  const spotActivity = await listSpotActivity(reader, season);
+  const totals = await getSeasonTotals(reader, season, {
+    coverageInstants: spotActivity.map(getCoverageInstant),
+  });
   const tally = createSeasonTally(totals);
   const records = await listSeasonMilestoneRecords(reader, season.startYear);
   const getTrick = createLookupById(
     await reader.selectAll<{ id: string; name: string }>('SELECT id, name FROM trick'),
   );
 
-  const isPastSeason = season.endDate <= reader.today;
-  const spots = (await listSpotActivity(reader, season)).map(({ id, name, lastAttemptAt }) => {
-    const spotFeatures = totals.features.filter((feature) => feature.spotId === id);
-    // A past season uses the map as it was then, so rebuilding the park does not change it.
-    const instant = isPastSeason && lastAttemptAt !== null ? lastAttemptAt : reader.now;
+  const spots = spotActivity.map((spot) => {
+    const spotFeatures = totals.features.filter((feature) => feature.spotId === spot.id);
     return {
-      id,
-      name,
-      ...calculateSeasonCoverage(spotFeatures, tally.attemptedFeatureIds, instant),
+      id: spot.id,
+      name: spot.name,
+      ...calculateSeasonCoverage(spotFeatures, tally.attemptedFeatureIds, getCoverageInstant(spot)),
     };
   });
 

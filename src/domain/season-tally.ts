@@ -4,7 +4,7 @@ import type { ScoreInputs } from './style-score';
 
 type ScoredTrick = Pick<Trick, 'id' | 'difficulty'>;
 
-/** Every trick and every feature, with the aggregates of its attempts in one date range. */
+/** Every trick and a season's features, each with the aggregates of its attempts in a date range. */
 export type SeasonTotals = {
   tricks: (ScoredTrick & AttemptCounts)[];
   features: (CoverageFeature & { spotId: string; isAttempted: boolean; isLanded: boolean })[];
