@@ -1,7 +1,6 @@
 import { type MilestoneRecord, replayMilestones, type ReplaySession } from '../domain/milestones';
 import type { IsoDate } from '../domain/model';
 import { type DateRange, getSeasonOfDate, listSeasonsOfDates } from '../domain/season';
-import type { SqlRow } from './connection';
 import { getPreferences } from './preferences';
 import { getSeasonTotals } from './season-totals';
 import { listSessionDates } from './session-dates';
@@ -40,27 +39,23 @@ export async function trackNewMilestones<Result>(
 }
 
 async function listReplaySessions(reader: Reader, range: DateRange): Promise<ReplaySession[]> {
-  const sessionRows = await reader.selectAll<
-    Omit<ReplaySession, 'attempts'> & { sequence: number }
-  >(
-    `SELECT sequence, date, spotId,
+  // One JSON array a session transfers faster than one row an attempt.
+  const rows = await reader.selectAll<Omit<ReplaySession, 'attempts'> & { attemptsJson: string }>(
+    `SELECT date, spotId,
        (SELECT createdAt FROM attempt
         WHERE sessionDate = session.date AND sessionSequence = session.sequence
-        ORDER BY sequence DESC LIMIT 1) AS lastAttemptAt
+        ORDER BY sequence DESC LIMIT 1) AS lastAttemptAt,
+       (SELECT json_group_array(json_object(
+          'trickId', trickId, 'featureId', featureId, 'landed', json(iif(landed, 'true', 'false'))
+        ) ORDER BY sequence) FROM attempt
+        WHERE sessionDate = session.date AND sessionSequence = session.sequence) AS attemptsJson
      FROM session WHERE date >= ? AND date < ? ORDER BY date, sequence`,
     [range.startDate, range.endDate],
   );
-  const sessions: ReplaySession[] = [];
-  for (const session of sessionRows) {
-    const attemptRows = await reader.selectAll<SqlRow<ReplaySession['attempts'][number]>>(
-      `SELECT trickId, featureId, landed FROM attempt
-       WHERE sessionDate = ? AND sessionSequence = ? ORDER BY sequence`,
-      [session.date, session.sequence],
-    );
-    const attempts = attemptRows.map((row) => ({ ...row, landed: row.landed === 1 }));
-    sessions.push({ ...session, attempts });
-  }
-  return sessions;
+  return rows.map(({ attemptsJson, ...session }) => ({
+    ...session,
+    attempts: JSON.parse(attemptsJson),
+  }));
 }
 
 /**

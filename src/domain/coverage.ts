@@ -4,7 +4,7 @@ export type CoverageFeature = Pick<Feature, 'id' | 'type' | 'addedAt' | 'retired
 
 export type Coverage = { coveredCount: number; totalCount: number };
 
-type SeasonCoverage = { features: Coverage; types: Coverage };
+export type SeasonCoverage = { features: Coverage; types: Coverage };
 
 export type SpotSeasonCoverage = Pick<Spot, 'id' | 'name'> & SeasonCoverage;
 

@@ -1,6 +1,6 @@
-import { BANDS, hasReachedBand } from './bands';
+import { type Band, BANDS, hasReachedBand } from './bands';
 import { createLookupById } from './collections';
-import { calculateSeasonCoverage, isCoverageComplete } from './coverage';
+import { calculateSeasonCoverage, isCoverageComplete, type SeasonCoverage } from './coverage';
 import type { Attempt, IsoDate, IsoTimestamp } from './model';
 import {
   addFeatureAttempt,
@@ -42,15 +42,13 @@ export type ReplaySession = {
   lastAttemptAt: IsoTimestamp | null;
 };
 
-function listTallyMilestones(tally: SeasonTally): MilestoneKey[] {
+/** The milestones whose condition no attempt can undo, so that one check a session finds them. */
+function listSessionMilestones(tally: SeasonTally, coverage: SeasonCoverage): MilestoneKey[] {
   const keys: MilestoneKey[] = [];
   if (tally.landedTrickIds.size > 0) keys.push('firstLanding');
   if (tally.landedTrickIds.size >= MILESTONE_TRICK_COUNT) keys.push('fiveTricks');
-  if (tally.signatureTrickIds.size >= MILESTONE_TRICK_COUNT) keys.push('signatureBag');
-  const { total } = calculateStyleScore(getScoreInputs(tally));
-  for (const band of BANDS) {
-    if (hasReachedBand(total, band)) keys.push(band.key);
-  }
+  if (isCoverageComplete(coverage.types)) keys.push('everyType');
+  if (isCoverageComplete(coverage.features)) keys.push('fullCoverage');
   return keys;
 }
 
@@ -66,10 +64,23 @@ export function replayMilestones(
   const getTrick = createLookupById(priorTotals.tricks);
   const getFeature = createLookupById(priorTotals.features);
   const achievedDates = new Map<MilestoneKey, IsoDate>();
+  const unreachedBands: Band[] = [...BANDS];
 
   function recordMilestones(keys: MilestoneKey[], date: IsoDate): void {
     for (const key of keys) {
       if (!achievedDates.has(key)) achievedDates.set(key, date);
+    }
+  }
+
+  // The score and a land rate can fall again within a session, so this runs after every attempt.
+  function recordAttemptMilestones(date: IsoDate): void {
+    if (tally.signatureTrickIds.size >= MILESTONE_TRICK_COUNT) {
+      recordMilestones(['signatureBag'], date);
+    }
+    const { total } = calculateStyleScore(getScoreInputs(tally));
+    while (unreachedBands[0] && hasReachedBand(total, unreachedBands[0])) {
+      recordMilestones([unreachedBands[0].key], date);
+      unreachedBands.shift();
     }
   }
 
@@ -80,7 +91,7 @@ export function replayMilestones(
     for (const { trickId, featureId, landed } of attempts) {
       addTrickAttempts(tally, getTrick(trickId), { attemptCount: 1, landingCount: Number(landed) });
       addFeatureAttempt(tally, getFeature(featureId), landed);
-      recordMilestones(listTallyMilestones(tally), date);
+      recordAttemptMilestones(date);
     }
 
     const spotFeatures = priorTotals.features.filter((feature) => feature.spotId === spotId);
@@ -89,8 +100,7 @@ export function replayMilestones(
       tally.attemptedFeatureIds,
       lastAttemptAt,
     );
-    if (isCoverageComplete(coverage.types)) recordMilestones(['everyType'], date);
-    if (isCoverageComplete(coverage.features)) recordMilestones(['fullCoverage'], date);
+    recordMilestones(listSessionMilestones(tally, coverage), date);
   }
   return achievedDates;
 }
