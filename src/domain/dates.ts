@@ -14,6 +14,15 @@ export function parseIsoDate(date: IsoDate): DateTime {
   return DateTime.fromISO(date, CALENDAR_OPTIONS);
 }
 
+/** For a loop over sessions, where `parseIsoDate` is too slow. `month` is 1 for January. */
+export function splitIsoDate(date: IsoDate): { year: number; month: number; day: number } {
+  return {
+    year: Number(date.slice(0, 4)),
+    month: Number(date.slice(5, 7)),
+    day: Number(date.slice(8, 10)),
+  };
+}
+
 export function formatIsoDate(dateTime: DateTime): IsoDate {
   const date = dateTime.toISODate();
   if (date === null) throw new Error(`dateTime is invalid: ${dateTime.invalidReason}`);

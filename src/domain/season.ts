@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-import { formatDate, formatIsoDate, parseIsoDate } from './dates';
+import { formatDate, formatIsoDate, parseIsoDate, splitIsoDate } from './dates';
 import type { IsoDate } from './model';
 
 /** Includes `startDate` and excludes `endDate`. */
@@ -20,8 +20,7 @@ export function createSeason(startYear: number, seasonStartMonth: number): Seaso
 }
 
 export function getSeasonStartYear(date: IsoDate, seasonStartMonth: number): number {
-  const year = Number(date.slice(0, 4));
-  const month = Number(date.slice(5, 7));
+  const { year, month } = splitIsoDate(date);
   return month >= seasonStartMonth ? year : year - 1;
 }
 
@@ -52,7 +51,11 @@ export function formatSeasonDates({ startDate, endDate }: Season): string {
 
 /** The months from the start of `season` to `date`, with the day as a fraction: in [0, 12). */
 export function calculateMonthOffset(season: Season, date: IsoDate): number {
-  return parseIsoDate(date).diff(parseIsoDate(season.startDate), 'months').months;
+  const { year, month, day } = splitIsoDate(date);
+  const start = splitIsoDate(season.startDate);
+  // Day 0 of the next month is the last day of `month`.
+  const daysInMonth = new Date(Date.UTC(year, month, 0)).getUTCDate();
+  return 12 * (year - start.year) + (month - start.month) + (day - 1) / daysInMonth;
 }
 
 /** `month` is 1 for January. A value above 12 continues into the next year. */
