@@ -29,13 +29,17 @@ async function resolveAttempts(
 ): Promise<Attempt[]> {
   const spotFeatures = await listSpotFeatures(transaction, values.spotId);
   const spotFeatureIds = new Set(spotFeatures.map((feature) => feature.id));
+  const trickIdsBySelection = new Map<string, string>();
   const attempts: Attempt[] = [];
   for (const { trick, featureId, ...row } of values.attempts) {
     if (trick === null) throw new Error(`trick is null in attempt row ${row.id}`);
     if (featureId === null || !spotFeatureIds.has(featureId)) {
       throw new Error(`featureId ${featureId} does not belong to spotId ${values.spotId}`);
     }
-    const trickId = await findOrCreateTrick(transaction, trick);
+    const selectionKey = `${trick.id} ${trick.name}`;
+    const trickId =
+      trickIdsBySelection.get(selectionKey) ?? (await findOrCreateTrick(transaction, trick));
+    trickIdsBySelection.set(selectionKey, trickId);
     attempts.push({ ...row, sessionId: values.id, trickId, featureId, createdAt: transaction.now });
   }
   return attempts;
