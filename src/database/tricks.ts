@@ -9,16 +9,16 @@ import { recalculateMilestones } from './milestones';
 import { listSessionDatesOfTrick } from './session-dates';
 import type { Reader, Transaction } from './transaction';
 
-type TrickStatsRow = Trick & AttemptStats & { recentLandingCount: number };
-
 /** A trick with its all-time figures. */
-export type TrickStats = TrickStatsRow & { trend: TrickTrend };
+export type TrickStats = Trick & AttemptStats & { recentLandingCount: number; trend: TrickTrend };
+
+type TrickStatsRow = Omit<TrickStats, 'attemptCount' | 'trend'> & { missCount: number };
 
 export type TrickMerge = { sourceId: string; destinationId: string };
 
 // Each subquery counts or seeks one index range, which is faster than aggregating a join.
 const SELECT_TRICK_STATS = `SELECT id, name, difficulty, createdAt,
-    (SELECT count(*) FROM attempt WHERE trickId = trick.id) AS attemptCount,
+    (SELECT count(*) FROM attempt WHERE trickId = trick.id AND landed = 0) AS missCount,
     (SELECT count(*) FROM attempt WHERE trickId = trick.id AND landed = 1) AS landingCount,
     (SELECT max(quality) FROM attempt WHERE trickId = trick.id AND landed = 1) AS bestMark,
     (SELECT total(landed) FROM (
@@ -27,8 +27,9 @@ const SELECT_TRICK_STATS = `SELECT id, name, difficulty, createdAt,
     )) AS recentLandingCount
   FROM trick`;
 
-function addTrend(row: TrickStatsRow): TrickStats {
-  return { ...row, trend: calculateTrickTrend(row, row.recentLandingCount) };
+function createTrickStats({ missCount, ...row }: TrickStatsRow): TrickStats {
+  const counts = { attemptCount: missCount + row.landingCount, landingCount: row.landingCount };
+  return { ...row, ...counts, trend: calculateTrickTrend(counts, row.recentLandingCount) };
 }
 
 export async function listTricks(reader: Reader): Promise<Trick[]> {
@@ -38,14 +39,14 @@ export async function listTricks(reader: Reader): Promise<Trick[]> {
 
 export async function listTrickStats(reader: Reader): Promise<TrickStats[]> {
   const rows = await reader.selectAll<TrickStatsRow>(SELECT_TRICK_STATS);
-  return rows.map(addTrend);
+  return rows.map(createTrickStats);
 }
 
 export async function findTrickStats(reader: Reader, trickId: string): Promise<TrickStats | null> {
   const row = await reader.selectOptional<TrickStatsRow>(`${SELECT_TRICK_STATS} WHERE id = ?`, [
     trickId,
   ]);
-  return row && addTrend(row);
+  return row && createTrickStats(row);
 }
 
 export function insertTricks(transaction: Transaction, tricks: Trick[]): Promise<void> {
