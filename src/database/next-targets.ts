@@ -1,14 +1,11 @@
-import { createLookupById } from '../domain/collections';
 import type { Spot } from '../domain/model';
 import { getSeasonOfDate } from '../domain/season';
-import type { SeasonTotals } from '../domain/season-tally';
-import type { FeatureResult, TrickHistory } from '../domain/targets/candidate-tricks';
 import { type NoTargetsCause, selectTargets, type Target } from '../domain/targets/next-targets';
 import { getParkMap } from './park-map';
 import { getPreferences } from './preferences';
 import { getSeasonTotals } from './season-totals';
 import type { Reader } from './transaction';
-import { listTrickStats } from './tricks';
+import { listTrickHistories } from './trick-histories';
 
 export type NextTarget = Target & { isInQuickLog: boolean };
 
@@ -17,25 +14,6 @@ export type NextTargetsData = {
   targets: NextTarget[];
   emptyCause: NoTargetsCause | null;
 };
-
-async function listTrickHistories(
-  reader: Reader,
-  seasonTotals: SeasonTotals,
-): Promise<TrickHistory[]> {
-  const tricks = await listTrickStats(reader);
-  const results = await reader.selectAll<FeatureResult & { trickId: string }>(
-    `SELECT result.*, type, risk FROM (
-       SELECT featureId, trickId, count(*) AS attemptCount, sum(landed) AS landingCount
-       FROM attempt GROUP BY featureId, trickId
-     ) AS result JOIN feature ON feature.id = featureId`,
-  );
-  const getSeasonCounts = createLookupById(seasonTotals.tricks);
-  return tricks.map((trick) => ({
-    ...trick,
-    seasonCounts: getSeasonCounts(trick.id),
-    featureResults: results.filter((result) => result.trickId === trick.id),
-  }));
-}
 
 /** The current season's targets at the active spot. Null when there is no spot. */
 export async function getNextTargets(reader: Reader): Promise<NextTargetsData | null> {
@@ -46,7 +24,7 @@ export async function getNextTargets(reader: Reader): Promise<NextTargetsData | 
     reader,
     getSeasonOfDate(reader.today, seasonStartMonth),
   );
-  const tricks = await listTrickHistories(reader, seasonTotals);
+  const tricks = await listTrickHistories(reader, parkMap.spot.id, seasonTotals);
   const { targets, emptyCause } = selectTargets(tricks, parkMap.features, seasonTotals);
 
   const quickLogRows = await reader.selectAll<{ featureId: string; trickId: string }>(

@@ -21,9 +21,11 @@ export type SeasonTally = {
   landedTypes: Set<FeatureType>;
 };
 
-/** A land rate of at least 50% over at least 4 attempts. */
+export const CONSISTENCY_LIMITS = { minAttemptCount: 4, minLandRate: 0.5 };
+
 export function isLandedConsistently({ attemptCount, landingCount }: AttemptCounts): boolean {
-  return attemptCount >= 4 && 2 * landingCount >= attemptCount;
+  const { minAttemptCount, minLandRate } = CONSISTENCY_LIMITS;
+  return attemptCount >= minAttemptCount && landingCount >= minLandRate * attemptCount;
 }
 
 export function addTrickAttempts(

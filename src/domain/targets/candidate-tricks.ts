@@ -4,11 +4,14 @@ import {
   findCatalogueTrick,
   listUnusedCatalogueTricks,
 } from '../catalogue/catalogue';
-import type { AttemptCounts, Feature, TrickSelection } from '../model';
+import type { AttemptCounts, FeatureType, TrickSelection } from '../model';
 import type { TrickTrend } from '../trick-trend';
 
-/** The all-time counts of one trick on one feature, which may be retired or at any spot. */
-export type FeatureResult = AttemptCounts & Pick<Feature, 'type' | 'risk'> & { featureId: string };
+/**
+ * One trick's all-time results on one feature type, at every spot and on retired features too.
+ * Each value is the highest index in `RISKS` among the features that qualify; null without one.
+ */
+export type TypeResult = { landedRisk: number | null; consistentRisk: number | null };
 
 /** A trick with its all-time counts and its counts in the current season. */
 export type TrickHistory = TrickSelection &
@@ -16,7 +19,10 @@ export type TrickHistory = TrickSelection &
     trend: TrickTrend;
     recentLandingCount: number;
     seasonCounts: AttemptCounts;
-    featureResults: FeatureResult[];
+    /** Has the types that the trick was attempted on. */
+    resultsByType: Partial<Record<FeatureType, TypeResult>>;
+    /** The features on the map of the targets' spot that the trick was landed on. */
+    landedFeatureIds: string[];
   };
 
 export type CandidateTrick = TrickHistory & {
@@ -34,7 +40,8 @@ function createEmptyHistory({ name, difficulty }: CatalogueTrick): TrickHistory 
     trend: 'new',
     recentLandingCount: 0,
     seasonCounts: counts,
-    featureResults: [],
+    resultsByType: {},
+    landedFeatureIds: [],
   };
 }
 

@@ -1,6 +1,6 @@
-import { type Feature, type FeatureType, RISKS } from '../model';
+import { type Feature, FEATURE_TYPES, type FeatureType, RISKS } from '../model';
 import { isLandedConsistently } from '../season-tally';
-import type { CandidateTrick, FeatureResult, TrickHistory } from './candidate-tricks';
+import type { CandidateTrick, TrickHistory } from './candidate-tricks';
 
 type RatedFeature = Pick<Feature, 'type' | 'risk'>;
 
@@ -20,22 +20,22 @@ export type RiderLevel = {
   landedRiskByType: Map<FeatureType, number>;
 };
 
-function getLandedRisk(results: FeatureResult[], type: FeatureType): number {
-  const landings = results.filter((result) => result.type === type && result.landingCount > 0);
-  return Math.max(NO_LANDING, ...landings.map(({ risk }) => RISKS.indexOf(risk)));
+function getLandedRisk(trick: TrickHistory, type: FeatureType): number {
+  return trick.resultsByType[type]?.landedRisk ?? NO_LANDING;
 }
 
 export function calculateRiderLevel(tricks: TrickHistory[]): RiderLevel {
-  const results = tricks.flatMap((trick) => trick.featureResults);
-  const landedTypes = new Set(
-    results.filter((result) => result.landingCount > 0).map(({ type }) => type),
-  );
+  const landedRiskByType = new Map<FeatureType, number>();
+  for (const type of FEATURE_TYPES) {
+    const landedRisk = Math.max(NO_LANDING, ...tricks.map((trick) => getLandedRisk(trick, type)));
+    if (landedRisk !== NO_LANDING) landedRiskByType.set(type, landedRisk);
+  }
   return {
     difficulty: Math.max(
       0,
       ...tricks.filter(isLandedConsistently).map((trick) => trick.difficulty),
     ),
-    landedRiskByType: new Map([...landedTypes].map((type) => [type, getLandedRisk(results, type)])),
+    landedRiskByType,
   };
 }
 
@@ -68,24 +68,22 @@ export function isFeatureAllowed(feature: RatedFeature, level: RiderLevel): bool
 
 /** A catalogue trick moves to a type after a prerequisite: a rail's boardslide follows its 50-50. */
 function suitsType(trick: CandidateTrick, type: FeatureType): boolean {
-  if (trick.featureResults.some((result) => result.type === type)) return true;
+  if (trick.resultsByType[type]) return true;
   if (!trick.catalogueTrick?.featureTypes.includes(type)) return false;
   return (
     trick.prerequisites.length === 0 ||
-    trick.prerequisites.some(
-      ({ featureResults }) => getLandedRisk(featureResults, type) !== NO_LANDING,
-    )
+    trick.prerequisites.some((prerequisite) => getLandedRisk(prerequisite, type) !== NO_LANDING)
   );
 }
 
 /** The highest risk index for `trick` on `type`. */
 function getMaxRisk(trick: CandidateTrick, type: FeatureType, level: RiderLevel): number {
-  const landedRisk = getLandedRisk(trick.featureResults, type);
+  const landedRisk = getLandedRisk(trick, type);
   if (landedRisk === NO_LANDING) {
     const firstLandingRisk = trick.difficulty >= MIN_ADVANCED_DIFFICULTY ? HIGH_RISK : MEDIUM_RISK;
     return Math.min(firstLandingRisk, level.landedRiskByType.get(type) ?? MEDIUM_RISK);
   }
-  const consistentRisk = getLandedRisk(trick.featureResults.filter(isLandedConsistently), type);
+  const consistentRisk = trick.resultsByType[type]?.consistentRisk;
   const canStepUp = isReliable(trick) && consistentRisk === landedRisk && landedRisk < HIGH_RISK;
   return canStepUp ? landedRisk + 1 : landedRisk;
 }

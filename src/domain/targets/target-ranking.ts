@@ -50,9 +50,7 @@ function sortNewTricks(tricks: CandidateTrick[], level: RiderLevel): CandidateTr
 
 function hasRelatedLanding(trick: CandidateTrick, feature: TargetFeature): boolean {
   const relatedTricks = trick.landingCount > 0 ? [trick] : trick.prerequisites;
-  return relatedTricks
-    .flatMap(({ featureResults }) => featureResults)
-    .some((result) => result.featureId === feature.id && result.landingCount > 0);
+  return relatedTricks.some(({ landedFeatureIds }) => landedFeatureIds.includes(feature.id));
 }
 
 /**
