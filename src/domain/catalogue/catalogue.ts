@@ -38,6 +38,8 @@ export const CATALOGUE: CatalogueTrick[] = FAMILIES.flatMap(([family, rows]) =>
   })),
 ).sort((first, second) => first.difficulty - second.difficulty);
 
+const TRICKS_BY_NAME = new Map(CATALOGUE.map((trick) => [trick.name, trick]));
+
 const TRICKS_BY_SPELLING_KEY = new Map(
   CATALOGUE.flatMap((trick) =>
     [trick.name, ...trick.shortNames].map((name) => [createSpellingKey(name), trick]),
@@ -46,12 +48,13 @@ const TRICKS_BY_SPELLING_KEY = new Map(
 
 /** The catalogue trick that `name` means: "FS 180" and "front 1" give Frontside 180. */
 export function findCatalogueTrick(name: string): CatalogueTrick | undefined {
-  return TRICKS_BY_SPELLING_KEY.get(createSpellingKey(name));
+  // Most names were picked from the catalogue, and need no normalization.
+  return TRICKS_BY_NAME.get(name) ?? TRICKS_BY_SPELLING_KEY.get(createSpellingKey(name));
 }
 
 /** Names with equal keys mean the same trick, whether or not the catalogue has it. */
 export function createSynonymKey(name: string): string {
-  return createSpellingKey(findCatalogueTrick(name)?.name ?? name);
+  return findCatalogueTrick(name)?.name ?? createSpellingKey(name);
 }
 
 /** The catalogue tricks that none of `tricks` means. */
