@@ -17,6 +17,8 @@ const PRAGMAS = [
   'PRAGMA synchronous = FULL',
   // Android 12 and older give SQLite no temporary directory, which large queries need.
   'PRAGMA temp_store = MEMORY',
+  // 8 MB. After ten seasons, one tap reads more index pages than the default 2 MB holds.
+  'PRAGMA cache_size = -8000',
 ];
 
 /** Configures and migrates the database. Rejects, without writing, if it is newer or unreadable. */
