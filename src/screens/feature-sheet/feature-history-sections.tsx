@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { AttemptStatsCard } from '../../components/attempt-stats-card';
-import { ListRow } from '../../components/list-row';
 import { ListSection } from '../../components/list-section';
 import { RecentAttemptRow } from '../../components/recent-attempt-row';
 import { Section } from '../../components/section';
 import { Text } from '../../components/text';
 import type { FeatureHistory } from '../../database/feature-history';
-import { formatLandingCount } from '../../domain/labels';
 import { usePreferences } from '../../queries/preferences';
 
 export function FeatureHistorySections({ history }: { history: FeatureHistory }): ReactNode {
   const { rounding } = usePreferences();
-  const { stats, tricks, recentAttempts, today } = history;
+  const { stats, recentAttempts, today } = history;
   return (
     <>
       <Section title="Your history, all-time">
@@ -23,23 +21,16 @@ export function FeatureHistorySections({ history }: { history: FeatureHistory })
           No attempts here yet. The tricks you log on it will show up here.
         </Text>
       ) : (
-        <>
-          <ListSection title="Last 5 attempts">
-            {recentAttempts.map((attempt) => (
-              <RecentAttemptRow
-                key={attempt.id}
-                title={attempt.trickName}
-                attempt={attempt}
-                today={today}
-              />
-            ))}
-          </ListSection>
-          <ListSection title="Tricks used">
-            {tricks.map((trick) => (
-              <ListRow key={trick.id} title={trick.name} detail={formatLandingCount(trick)} />
-            ))}
-          </ListSection>
-        </>
+        <ListSection title="Last 5 attempts">
+          {recentAttempts.map((attempt) => (
+            <RecentAttemptRow
+              key={attempt.id}
+              title={attempt.trickName}
+              attempt={attempt}
+              today={today}
+            />
+          ))}
+        </ListSection>
       )}
     </>
   );

@@ -5,12 +5,13 @@ import type { ReactNode } from 'react';
 import { Badge } from '../../components/badge';
 import { Column, Row } from '../../components/flex';
 import { IconButton } from '../../components/icon-button';
+import { ListContent } from '../../components/list-content';
+import { ListRow } from '../../components/list-row';
 import { QueryContent } from '../../components/query-content';
 import { ScreenHeader } from '../../components/screen-header';
-import { ScrollContent } from '../../components/scroll-content';
 import { Text } from '../../components/text';
 import type { FeatureHistory } from '../../database/feature-history';
-import { FEATURE_TYPE_LABELS, RISK_LABELS } from '../../domain/labels';
+import { FEATURE_TYPE_LABELS, formatLandingCount, RISK_LABELS } from '../../domain/labels';
 import { formatSize } from '../../domain/sizes';
 import { useFeatureHistory } from '../../queries/features';
 import { usePreferences } from '../../queries/preferences';
@@ -30,16 +31,23 @@ function FeatureSheet({ history }: { history: FeatureHistory }): ReactNode {
       <ScreenHeader title={feature.name}>
         <IconButton label="Close" icon={X} isFilled onPress={router.back} />
       </ScreenHeader>
-      <ScrollContent>
-        <Row gap="sm" wrap>
-          <Badge label={`${RISK_LABELS[feature.risk]} risk`} {...RISK_COLORS[feature.risk]} />
-          {feature.retiredAt !== null && <Badge label="Retired" />}
-          <Text variant="caption" color="secondaryText">
-            {`${FEATURE_TYPE_LABELS[feature.type]} · ${length} long · ${height} high`}
-          </Text>
-        </Row>
-        <FeatureHistorySections history={history} />
-      </ScrollContent>
+      <ListContent
+        header={
+          <>
+            <Row gap="sm" wrap>
+              <Badge label={`${RISK_LABELS[feature.risk]} risk`} {...RISK_COLORS[feature.risk]} />
+              {feature.retiredAt !== null && <Badge label="Retired" />}
+              <Text variant="caption" color="secondaryText">
+                {`${FEATURE_TYPE_LABELS[feature.type]} · ${length} long · ${height} high`}
+              </Text>
+            </Row>
+            <FeatureHistorySections history={history} />
+          </>
+        }
+        title="Tricks used"
+        items={history.tricks}
+        renderRow={(trick) => <ListRow title={trick.name} detail={formatLandingCount(trick)} />}
+      />
       <FeatureActions feature={feature} />
     </Column>
   );

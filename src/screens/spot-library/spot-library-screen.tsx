@@ -1,14 +1,16 @@
+import { FlashList } from '@shopify/flash-list';
 import { router, Stack } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../components/action-bar';
 import { Button } from '../../components/button';
 import { QueryContent } from '../../components/query-content';
-import { ScrollContent } from '../../components/scroll-content';
 import { Text } from '../../components/text';
 import { usePreferences } from '../../queries/preferences';
 import { useSpots } from '../../queries/spots';
+import { SPACING } from '../../theme/dimensions';
 import { NoSpotsState } from './no-spots-state';
 import { SpotCard } from './spot-card';
 
@@ -23,14 +25,22 @@ export function SpotLibraryScreen(): ReactNode {
             <NoSpotsState />
           ) : (
             <>
-              <ScrollContent>
-                {spots.map((spot) => (
-                  <SpotCard key={spot.id} spot={spot} rounding={rounding} />
-                ))}
-                <Text variant="caption" color="secondaryText">
-                  The Map and Progress tabs show your active spot. Coverage here is all-time.
-                </Text>
-              </ScrollContent>
+              <FlashList
+                data={spots}
+                keyExtractor={(spot) => spot.id}
+                renderItem={({ item }) => (
+                  <View style={styles.item}>
+                    <SpotCard spot={item} rounding={rounding} />
+                  </View>
+                )}
+                ListFooterComponent={
+                  <Text variant="caption" color="secondaryText">
+                    The Map and Progress tabs show your active spot. Coverage here is all-time.
+                  </Text>
+                }
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={styles.content}
+              />
               <ActionBar>
                 <Button
                   label="Add spot"
@@ -46,3 +56,8 @@ export function SpotLibraryScreen(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  item: { paddingBottom: SPACING.lg },
+});

@@ -1,9 +1,10 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ListContent } from '../../components/list-content';
 import { QueryContent } from '../../components/query-content';
-import { ScrollContent } from '../../components/scroll-content';
 import { useTrickDetails } from '../../queries/tricks';
+import { FeatureLandRateRow } from './feature-land-rate-row';
 import { TrickActions } from './trick-actions';
 import { TrickHistorySections } from './trick-history-sections';
 import { TrickSummaryCard } from './trick-summary-card';
@@ -17,10 +18,17 @@ export function TrickDetailsScreen(): ReactNode {
         {(details) =>
           details && (
             <>
-              <ScrollContent>
-                <TrickSummaryCard details={details} />
-                <TrickHistorySections details={details} />
-              </ScrollContent>
+              <ListContent
+                header={
+                  <>
+                    <TrickSummaryCard details={details} />
+                    <TrickHistorySections details={details} />
+                  </>
+                }
+                title="Land rate by feature"
+                items={details.features}
+                renderRow={(feature) => <FeatureLandRateRow feature={feature} />}
+              />
               <TrickActions trick={details.trick} />
             </>
           )
