@@ -83,6 +83,25 @@ it.each([
   expect((await listTitles(database)).includes('50-50 on Long box')).toBe(isExpected);
 });
 
+it.each([
+  ['LLMM', true],
+  ['LLL', false],
+  ['LLMMM', false],
+])(
+  'after results %s on the highest landed risk, offers a step up: %s',
+  async (results, isExpected) => {
+    const database = await createLogbook(
+      { ...BOX_PARK, 'Long box': ['box', 'medium'], 'High box': ['box', 'high'] },
+      [
+        ['50-50', 'Long box', results],
+        ['50-50', 'Box', 'LLLL'],
+      ],
+    );
+
+    expect((await listTitles(database)).includes('50-50 on High box')).toBe(isExpected);
+  },
+);
+
 it('steps up with a landed trick rather than an easier one that was never landed', async () => {
   const database = await createLogbook({ ...JUMP_PARK, Mid: ['jump', 'medium'] }, [
     ['Indy', 'Kicker', 'LLLL'],
