@@ -21,7 +21,10 @@ function createLayout(
       name: copyIndex === 0 ? name : `${name} ${copyIndex + 1}`,
       type,
       risk,
-      x: (copyIndex * CANVAS_SIZE + x) / copyCount,
+      // Each copy is centred in its own column of the canvas, and narrowed to fit it.
+      x:
+        ((copyIndex + 0.5) * CANVAS_SIZE) / copyCount +
+        (x - CANVAS_SIZE / 2) / Math.sqrt(copyCount),
       y,
       rotation: 0,
       ...DEFAULT_SIZES[type],
