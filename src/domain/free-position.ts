@@ -11,23 +11,38 @@ function calculateDistance(first: Point, second: Point): number {
 }
 
 /**
- * The grid position nearest to `origin` that has the preferred clearance from `occupiedPositions`
- * or, on a crowded map, the position with the most clearance.
+ * Returns a function that occupies and returns the next free grid position: the one nearest to
+ * `origin` that has the preferred clearance or, on a crowded map, the one with the most clearance.
  */
-export function findFreePosition(occupiedPositions: Point[], origin: Point = CANVAS_CENTER): Point {
-  const candidates = GRID_COORDINATES.flatMap((y) => GRID_COORDINATES.map((x) => ({ x, y })));
+export function createPositionAllocator(
+  occupiedPositions: Point[],
+  origin: Point = CANVAS_CENTER,
+): () => Point {
+  const candidates = GRID_COORDINATES.flatMap((y) =>
+    GRID_COORDINATES.map((x) => ({ x, y, clearance: PREFERRED_CLEARANCE })),
+  );
   candidates.sort(
     (first, second) =>
       calculateDistance(first, origin) - calculateDistance(second, origin) || second.y - first.y,
   );
 
-  let best = { position: origin, clearance: -1 };
-  for (const position of candidates) {
-    const clearance = occupiedPositions.reduce(
-      (minimum, occupied) => Math.min(minimum, calculateDistance(position, occupied)),
-      PREFERRED_CLEARANCE,
-    );
-    if (clearance > best.clearance) best = { position, clearance };
+  function occupyPosition(position: Point): void {
+    for (const candidate of candidates) {
+      candidate.clearance = Math.min(candidate.clearance, calculateDistance(candidate, position));
+    }
   }
-  return best.position;
+
+  occupiedPositions.forEach(occupyPosition);
+  return () => {
+    const { x, y } = candidates.reduce((best, candidate) =>
+      candidate.clearance > best.clearance ? candidate : best,
+    );
+    occupyPosition({ x, y });
+    return { x, y };
+  };
+}
+
+export function findFreePosition(occupiedPositions: Point[], origin?: Point): Point {
+  const allocatePosition = createPositionAllocator(occupiedPositions, origin);
+  return allocatePosition();
 }
