@@ -9,7 +9,12 @@ import type { Services } from '../src/services/services';
 import { DATASET_SIZES } from './datasets/insert-dataset';
 import { showConfirmation } from './stand-ins/confirmation';
 import { DatePicker } from './stand-ins/date-picker';
-import { openDatasetConnection, openPersistentConnection } from './stand-ins/sqlite';
+import { pickFile, shareFile } from './stand-ins/files';
+import {
+  archiveDatabase,
+  openDatasetConnection,
+  openPersistentConnection,
+} from './stand-ins/sqlite';
 import { showToast } from './stand-ins/toast';
 
 const datasetName = new URLSearchParams(location.search).get('dataset');
@@ -19,10 +24,13 @@ const services: Services = {
     datasetName === 'sample' || datasetName === 'large'
       ? openDatasetConnection(DATASET_SIZES[datasetName], services.getCurrentTime)
       : openPersistentConnection(),
+  archiveDatabase,
   getCurrentTime: () => new Date(),
   showToast,
   showConfirmation,
   copyText: (text) => navigator.clipboard.writeText(text),
+  pickFile,
+  shareFile,
   playHaptic: () => undefined,
   DatePicker,
   ChartRenderer: createChartRenderer({ SvgChart, SVGRenderer }),

@@ -30,6 +30,8 @@ export async function createTestDatabase() {
       if (failurePattern?.test(sql)) throw new Error(`injected failure for sql: ${sql}`);
       return sqlJsConnection.execute(sql, parameters);
     },
+    // Closing would discard the in-memory data, which a test may reopen or inspect.
+    close: () => undefined,
   };
   return {
     ...(await openDatabase(connection, clock.getCurrentTime)),

@@ -10,10 +10,13 @@ function DatePicker({ onSelect }: DatePickerProps) {
 export function createTestServices(database: TestDatabase) {
   return {
     openConnection: jest.fn(async () => database.connection),
+    archiveDatabase: jest.fn().mockResolvedValue(undefined),
     getCurrentTime: database.clock.getCurrentTime,
     showToast: jest.fn(),
     showConfirmation: jest.fn(),
     copyText: jest.fn().mockResolvedValue(undefined),
+    pickFile: jest.fn().mockResolvedValue(null),
+    shareFile: jest.fn().mockResolvedValue(undefined),
     playHaptic: jest.fn(),
     DatePicker,
     ChartRenderer: jest.fn().mockReturnValue(null),

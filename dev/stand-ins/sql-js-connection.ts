@@ -14,5 +14,6 @@ export function createSqlJsConnection(database: Database): SqlConnection {
         statement.free();
       }
     },
+    close: () => database.close(),
   };
 }

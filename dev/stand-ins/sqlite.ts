@@ -1,4 +1,4 @@
-import { get, set } from 'idb-keyval';
+import { del, get, set } from 'idb-keyval';
 import initSqlJs, { type Database } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
@@ -29,7 +29,13 @@ export async function openPersistentConnection(): Promise<SqlConnection> {
       }
       return rows;
     },
+    close: connection.close,
   };
+}
+
+export async function archiveDatabase(): Promise<void> {
+  await set(`unreadable-${Date.now()}-${STORAGE_KEY}`, await get(STORAGE_KEY));
+  await del(STORAGE_KEY);
 }
 
 /** In memory only: the stored logbook is neither read nor written. */

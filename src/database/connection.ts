@@ -4,6 +4,8 @@ export type SqlValue = string | number | null;
 export type SqlConnection = {
   /** Executes one statement and returns its rows, keyed by column name. */
   execute: (sql: string, parameters: SqlValue[]) => Promise<unknown[]>;
+  /** Does nothing when the connection is closed already. */
+  close: () => void;
 };
 
 /** `Model` as SQLite returns it, with 0 or 1 for each boolean. */

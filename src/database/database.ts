@@ -8,6 +8,8 @@ export type Database = {
   read: <Result>(operation: (reader: Reader) => Promise<Result>) => Promise<Result>;
   /** Commits when `operation` resolves and rolls back when it rejects. */
   write: <Result>(operation: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+  /** Closes the connection after the queued operations. */
+  close: () => Promise<void>;
 };
 
 const PRAGMAS = [
@@ -38,5 +40,5 @@ export async function openDatabase(
     for (const pragma of PRAGMAS) await connection.execute(pragma, []);
     await applyMigrations(reader, schemaVersion);
   });
-  return { read, write };
+  return { read, write, close: () => mutex.runExclusive(connection.close) };
 }
