@@ -42,10 +42,14 @@ function createScaleSchema(values: number[], message: string): NumberSchema<numb
 
 export const markSchema = createScaleSchema(MARKS, 'Pick a mark from 1 to 10');
 
-export const spotSchema = object({ name: createNameSchema(40) });
+export const spotNameSchema = createNameSchema(40);
+
+export const spotSchema = object({ name: spotNameSchema });
+
+export const featureNameSchema = createNameSchema(30);
 
 export const featurePropertiesSchema = object({
-  name: createNameSchema(30),
+  name: featureNameSchema,
   type: string().required().oneOf(FEATURE_TYPES),
   risk: string().required().oneOf(RISKS),
   lengthM: number().required().min(LENGTH_LIMITS.minM).max(LENGTH_LIMITS.maxM),
@@ -69,10 +73,12 @@ export const dateSchema = string()
   .required('Pick a date')
   .test('isoDate', 'Pick a date', isIsoDate);
 
+export const notesSchema = createTextSchema(500);
+
 export const sessionSchema = object({
   date: dateSchema,
   mark: markSchema,
-  notes: createTextSchema(500).default(''),
+  notes: notesSchema.default(''),
 });
 
 export const preferencesSchema = object({
