@@ -9,15 +9,24 @@ import { Column } from './flex';
 import { ScrollContent } from './scroll-content';
 import { Text } from './text';
 
+type Action = { label: string; onPress: () => void };
+
 type EmptyStateProps = {
   icon: LucideIcon;
   title: string;
   message: string;
-  action: { label: string; onPress: () => void };
+  action: Action;
+  secondaryAction?: Action;
 };
 
 /** Fills the screen. */
-export function EmptyState({ icon: Icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon: Icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactNode {
   const colors = useColors();
   return (
     <ScrollContent>
@@ -32,6 +41,9 @@ export function EmptyState({ icon: Icon, title, message, action }: EmptyStatePro
           {message}
         </Text>
         <Button {...action} style={styles.action} />
+        {secondaryAction && (
+          <Button {...secondaryAction} variant="tonal" style={styles.secondaryAction} />
+        )}
       </Column>
     </ScrollContent>
   );
@@ -41,4 +53,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: SPACING.lg },
   icon: { padding: SPACING.xl, borderRadius: RADIUS.pill },
   action: { alignSelf: 'stretch', marginTop: SPACING.md },
+  secondaryAction: { alignSelf: 'stretch' },
 });

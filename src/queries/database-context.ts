@@ -2,7 +2,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import { type Database, openDatabase } from '../database/database';
+import type { Services } from '../services/services';
 import { useServices } from '../services/services-context';
+
+export const DATABASE_QUERY_KEY = ['database'];
 
 export const DatabaseContext = createContext<Database | null>(null);
 
@@ -12,12 +15,28 @@ export function useDatabase(): Database {
   return database;
 }
 
+/** Opens the database and runs `initialize` on it. Closes the connection when either fails. */
+export async function connectDatabase(
+  { openConnection, getCurrentTime }: Services,
+  initialize?: (database: Database) => Promise<void>,
+): Promise<Database> {
+  const connection = await openConnection();
+  try {
+    const database = await openDatabase(connection, getCurrentTime);
+    await initialize?.(database);
+    return database;
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+}
+
 /** Opens the database once. A static query ignores invalidation. */
 export function useOpenDatabase(): UseQueryResult<Database> {
-  const { openConnection, getCurrentTime } = useServices();
+  const services = useServices();
   return useQuery({
-    queryKey: ['database'],
-    queryFn: async () => openDatabase(await openConnection(), getCurrentTime),
+    queryKey: DATABASE_QUERY_KEY,
+    queryFn: () => connectDatabase(services),
     staleTime: 'static',
   });
 }

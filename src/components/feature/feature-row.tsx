@@ -10,7 +10,7 @@ export function FeatureRow({
   onPress,
 }: {
   feature: FeatureProperties;
-  onPress: () => void;
+  onPress?: () => void;
 }): ReactNode {
   return (
     <ListRow

@@ -1,26 +1,37 @@
 import { router } from 'expo-router';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/badge';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { Divider } from '../../components/divider';
 import { Row } from '../../components/flex';
+import { IconButton } from '../../components/icon-button';
 import { ListRow } from '../../components/list-row';
 import { useConfirmDeletion } from '../../components/use-confirm-deletion';
 import type { SpotContentCounts, SpotSummary } from '../../database/spots';
 import type { Rounding } from '../../domain/model';
 import { formatCount } from '../../domain/text';
+import { useCreateSpotFile } from '../../queries/files';
 import { useActivateSpot, useCountSpotContents, useDeleteSpot } from '../../queries/spots';
+import type { TextFile } from '../../services/services';
+import { useServices } from '../../services/services-context';
 import { SPACING } from '../../theme/dimensions';
 import { formatSpotSummary } from './format-spot-summary';
 
 export function SpotCard({ spot, rounding }: { spot: SpotSummary; rounding: Rounding }): ReactNode {
+  const { shareFile, showToast } = useServices();
   const confirmDeletion = useConfirmDeletion();
   const activateSpot = useActivateSpot();
   const countSpotContents = useCountSpotContents();
   const deleteSpot = useDeleteSpot();
+  const createSpotFile = useCreateSpotFile();
+
+  function shareSpotFile(file: TextFile): Promise<void> {
+    return shareFile(file).catch(() => showToast("Couldn't share the spot", 'error'));
+  }
 
   function confirmSpotDeletion(counts: SpotContentCounts): void {
     const features = formatCount(counts.featureCount, 'feature');
@@ -66,6 +77,15 @@ export function SpotCard({ spot, rounding }: { spot: SpotSummary; rounding: Roun
           variant="destructive"
           onPress={() => countSpotContents.mutate(spot.id, { onSuccess: confirmSpotDeletion })}
         />
+        <View style={styles.share}>
+          <IconButton
+            label="Share spot"
+            icon={Share2}
+            color="accent"
+            accessibilityHint={spot.name}
+            onPress={() => createSpotFile.mutate(spot.id, { onSuccess: shareSpotFile })}
+          />
+        </View>
       </Row>
     </Card>
   );
@@ -74,4 +94,5 @@ export function SpotCard({ spot, rounding }: { spot: SpotSummary; rounding: Roun
 const styles = StyleSheet.create({
   actions: { marginHorizontal: -SPACING.sm },
   action: { paddingHorizontal: SPACING.sm },
+  share: { marginLeft: 'auto' },
 });

@@ -3,17 +3,19 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ReadError } from '../../components/read-error';
 import { PreferencesContext, usePreferencesQuery } from '../../queries/preferences';
+import { UnreadableLogbook } from './unreadable-logbook';
 
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactNode {
-  const { data: preferences, isError, refetch } = usePreferencesQuery();
+  const { data: preferences, error, refetch } = usePreferencesQuery();
+  if (!preferences) return error && <UnreadableLogbook error={error} onRetry={refetch} />;
   return (
     <>
-      {isError && (
+      {error && (
         <SafeAreaView edges={['top']}>
           <ReadError onRetry={refetch} />
         </SafeAreaView>
       )}
-      {preferences && <PreferencesContext value={preferences}>{children}</PreferencesContext>}
+      <PreferencesContext value={preferences}>{children}</PreferencesContext>
     </>
   );
 }
