@@ -44,6 +44,31 @@ it('gives no full coverage while the stored map has a feature that the file lack
   expect(await selectFullCoverageRecords()).toEqual([]);
 });
 
+describe('after an import of a past season, which retired its features', () => {
+  beforeEach(async () => {
+    await importCsvText(
+      database,
+      'date,feature,feature_type,trick,landed\n2025-01-10,Flat box,box,50-50,yes',
+    );
+  });
+
+  it("requires a later file's new features for full coverage", async () => {
+    await importCsvText(database, TEXT);
+
+    expect(await selectFullCoverageRecords()).toEqual([
+      { achievedAt: '2025-01-10' },
+      { achievedAt: '2026-01-17' },
+      { achievedAt: '2027-01-02' },
+    ]);
+  });
+
+  it('says that a feature ridden this season stays retired', async () => {
+    expect((await previewCsvText(database, TEXT)).notices).toContain(
+      'Flat box was ridden this season, but stays retired until you bring it back.',
+    );
+  });
+});
+
 it('places new features apart from the stored ones and from each other', async () => {
   await insertFeature(database, { placement: { x: 500, y: 500, rotation: 0 } });
 

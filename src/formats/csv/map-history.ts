@@ -13,13 +13,15 @@ export type MapHistory = {
  * Chooses the timestamps that coverage reads: it counts the features that were on the map at an
  * attempt's `createdAt`.
  *
- * At a spot without stored features, the file is all that is known of the map. A feature is then on
- * it from the first to the last season in which it was ridden, and an attempt is dated to its
- * session. At any other spot everything happens now, as in a session that the rider back-fills, so
- * that the stored map is what gets covered and the new features alter no other season.
+ * At a spot with an empty map, the file is all that is known of it. A new feature is then on the map
+ * from the first to the last season in which it was ridden, and an attempt is dated to its session.
+ * At any other spot every timestamp is `now`, as in a session that the rider back-fills, so that
+ * coverage is measured against the stored map and the new features alter no other season.
  */
 export function createMapHistory({ features, preferences, now, today }: ImportContext): MapHistory {
-  const mappedSpotIds = new Set(features.map((feature) => feature.spotId));
+  const mappedSpotIds = new Set(
+    features.filter((feature) => feature.retiredAt === null).map((feature) => feature.spotId),
+  );
   const getStartYear = (date: IsoDate): number =>
     getSeasonStartYear(date, preferences.seasonStartMonth);
   const limitToNow = (instant: IsoTimestamp): IsoTimestamp => (instant < now ? instant : now);

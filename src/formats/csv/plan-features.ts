@@ -80,13 +80,16 @@ export function planFeatures(
     const id = matches[0]?.id ?? createId();
     for (const planned of group) featureIds.set(planned, id);
 
+    const lifetime = getFeatureLifetime(
+      spotId,
+      group.map(({ session }) => session.date),
+    );
     if (matches.length === 0) {
-      const lifetime = getFeatureLifetime(
-        spotId,
-        group.map(({ session }) => session.date),
-      );
       const defaults = { ...DEFAULT_SIZES[type], risk: DEFAULT_RISK, rotation: 0 };
       newFeatures.push({ id, spotId, name, type, ...defaults, ...lifetime });
+    }
+    if (matches[0]?.retiredAt && lifetime.retiredAt === null) {
+      notices.add(`${name} was ridden this season, but stays retired until you bring it back.`);
     }
     if (matches.length > 1) {
       notices.add(

@@ -92,7 +92,7 @@ export function SpotCard({ spot, rounding }: { spot: SpotSummary; rounding: Roun
 }
 
 const styles = StyleSheet.create({
-  actions: { marginHorizontal: -SPACING.sm },
+  actions: { marginLeft: -SPACING.sm, marginRight: -SPACING.lg },
   action: { paddingHorizontal: SPACING.sm },
   share: { marginLeft: 'auto' },
 });

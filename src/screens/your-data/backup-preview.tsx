@@ -79,6 +79,7 @@ function RestoreForm({
             label="Back up first"
             variant="tonal"
             style={{ width: '100%' }}
+            disabled={task.progress !== null}
             onPress={onBackUp}
           />
         )}
