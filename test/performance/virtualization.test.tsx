@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createCsvFile, createSpotFile } from '../../src/queries/file-transfers';
 import { insertFeature, insertSession, insertSpot, insertTrick } from '../factories';
+import { pickFile } from '../file-actions';
 import { renderApp } from '../render-app';
 import { createTestDatabase } from '../test-database';
 import { pressButton } from '../user-actions';
@@ -55,3 +57,18 @@ it.each<[string, () => string, (string | RegExp)[], RegExp]>([
 
   expect(rows.length).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
 });
+
+it.each([
+  ['Import CSV', (reader) => createCsvFile(reader), /session \d+ · 2 rows$/],
+  ['Import spot', (reader) => createSpotFile(reader, logbook.spotId), /^Box \d+$/],
+])(
+  'mounts only the rows near the viewport in the preview of %s',
+  async (buttonName, createFile, rowPattern) => {
+    const { text } = await logbook.database.read(createFile);
+    await pickFile(await renderApp(logbook.database, '/your-data'), buttonName, text);
+
+    const rows = await screen.findAllByText(rowPattern);
+
+    expect(rows.length).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
+  },
+);
