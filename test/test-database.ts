@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js';
+import initSqlJs, { type ParamsObject } from 'sql.js';
 
 import { createSqlJsConnection } from '../dev/stand-ins/sql-js-connection';
 import type { SqlConnection } from '../src/database/connection';
@@ -43,8 +43,12 @@ export async function createTestDatabase() {
     },
     /** Synchronous, because an async callback of `waitFor` can overlap the next `act`. */
     selectRows: (sql: string) => {
-      const rows = [];
-      sqlJsDatabase.each(sql, (row) => rows.push(row));
+      const rows: ParamsObject[] = [];
+      sqlJsDatabase.each(
+        sql,
+        (row) => rows.push(row),
+        () => undefined,
+      );
       return rows;
     },
   };
