@@ -29,6 +29,7 @@ it.each([
   ['an upper-case header', CLEAN_TEXT.replace(CLEAN_HEADER, CLEAN_HEADER.toUpperCase())],
   ['a repeated header', CLEAN_TEXT.replace('2027-01-02', `${CLEAN_HEADER}\n2027-01-02`)],
   ['an extra column', CLEAN_TEXT.replace(/^(?=.)/gm, 'weather,')],
+  ['a row that fills only an extra column', `${CLEAN_TEXT.replace(/^(?=.)/gm, 'lap,')}6,,`],
   ['no trailing empty cell', CLEAN_TEXT.replace('no,\n', 'no\n')],
   ['zero decimals', CLEAN_TEXT.replace(/,(\d)\b/g, ',$1.0')],
   ['1 and 0', CLEAN_TEXT.replaceAll('yes', '1').replace(',no,', ',0,')],

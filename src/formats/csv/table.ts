@@ -34,10 +34,13 @@ export function parseCsvTable(text: string): CsvTable {
     );
   }
 
+  const isIgnored = (index: number): boolean => index < columns.length && !columns[index];
+  const isDataCell = (cell: string, index: number): boolean =>
+    cell.trim() !== '' && cell !== titles[index] && !isIgnored(index);
   const rows = data
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .slice(rowIndex + 1)
-    .filter(({ cells }) => cells.some((cell, index) => cell.trim() && cell !== titles[index]));
+    .filter(({ cells }) => cells.some(isDataCell));
   if (rows.length === 0) throw new InvalidFileError('This file has no rows below its header.');
 
   const dateIndex = columns.indexOf('date');
@@ -45,6 +48,6 @@ export function parseCsvTable(text: string): CsvTable {
   const { order, ambiguousDate } = detectDateOrder(dateTexts);
   const ignoredTitles = titles
     .map((title) => title.trim())
-    .filter((title, index) => title !== '' && !columns[index]);
+    .filter((title, index) => title !== '' && isIgnored(index));
   return { columns, ignoredTitles, rows, dateOrder: order, ambiguousDate };
 }
