@@ -7,6 +7,7 @@ import { Root } from '../src/root';
 import { createChartRenderer } from '../src/services/create-chart-renderer';
 import type { Services } from '../src/services/services';
 import { DATASET_SIZES } from './datasets/insert-dataset';
+import { preloadHeaderIcons } from './preload-header-icons';
 import { showConfirmation } from './stand-ins/confirmation';
 import { DatePicker } from './stand-ins/date-picker';
 import { pickFile, shareFile } from './stand-ins/files';
@@ -36,4 +37,5 @@ const services: Services = {
   ChartRenderer: createChartRenderer({ SvgChart, SVGRenderer }),
 };
 
+preloadHeaderIcons();
 registerRootComponent(() => <Root services={services} />);
