@@ -16,7 +16,7 @@ export const MILESTONE_LABELS: Record<MilestoneKey, string> = {
   signatureBag: 'Signature bag',
 };
 
-/** `records` can span seasons, as after an import. The message names each milestone once. */
+/** `records` can span seasons, as after a merge. The message names each milestone once. */
 export function formatMilestoneAnnouncement(
   records: MilestoneRecord[],
   seasonStartMonth: number,

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { insertFeature, insertSession } from '../../../test/factories';
+import { pressRowButton, renderQuickLog } from '../../../test/quick-log-screen';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase, type TestDatabase } from '../../../test/test-database';
 import { pressButton, pressConfirmationAction, selectChip } from '../../../test/user-actions';
@@ -50,6 +51,15 @@ it('removes the banner after six seconds', async () => {
   await advanceTime(6000);
 
   expect(title).not.toBeOnTheScreen();
+});
+
+it('adds the milestones of a second Quick log tap to those displayed', async () => {
+  await renderQuickLog();
+  await pressRowButton('Indy', 'Missed');
+
+  await pressRowButton('Indy', 'Landed');
+
+  expect(await screen.findByText(/^First lap, .*First landing/)).toBeOnTheScreen();
 });
 
 it('shows a milestone that deleting a feature earns', async () => {
