@@ -78,6 +78,13 @@ module.exports = defineConfig([
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
+          paths: [
+            {
+              name: '@shopify/flash-list',
+              importNames: ['FlashList'],
+              message: 'Use VirtualList.',
+            },
+          ],
           patterns: [
             {
               regex: '/database/',

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Card } from './card';
 import { Divider } from './divider';
 import { Column } from './flex';
 import { Section } from './section';
+import { VirtualList } from './virtual-list';
 
 type ListContentProps<Item> = {
   header: ReactNode;
@@ -24,7 +24,7 @@ export function ListContent<Item extends { id: string }>({
   renderRow,
 }: ListContentProps<Item>): ReactNode {
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
@@ -42,7 +42,6 @@ export function ListContent<Item extends { id: string }>({
           {items.length > 0 && <Section title={title} />}
         </Column>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       nestedScrollEnabled
       contentContainerStyle={styles.content}
     />

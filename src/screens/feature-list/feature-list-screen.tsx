@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -8,6 +7,7 @@ import { FeatureRow } from '../../components/feature/feature-row';
 import { Column, Row } from '../../components/flex';
 import { QueryContent } from '../../components/query-content';
 import { Section } from '../../components/section';
+import { VirtualList } from '../../components/virtual-list';
 import type { SpotFeature } from '../../database/features';
 import { useRestoreFeature, useSpotFeatures } from '../../queries/features';
 import { SPACING } from '../../theme/dimensions';
@@ -67,10 +67,9 @@ export function FeatureListScreen(): ReactNode {
           features.length === 0 ? (
             <NoFeaturesState spotId={spotId} />
           ) : (
-            <FlashList
+            <VirtualList
               data={createListItems(features)}
               keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-              getItemType={(item) => typeof item}
               renderItem={renderListItem}
               ItemSeparatorComponent={Divider}
               contentContainerStyle={{ paddingHorizontal: SPACING.lg }}

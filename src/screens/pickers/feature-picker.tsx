@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 import { Divider } from '../../components/divider';
 import { FeatureRow } from '../../components/feature/feature-row';
 import { QueryContent } from '../../components/query-content';
+import { VirtualList } from '../../components/virtual-list';
 import type { Feature } from '../../domain/model';
 import { useSpotFeatures } from '../../queries/features';
 import { SPACING } from '../../theme/dimensions';
@@ -35,7 +35,7 @@ export function FeaturePicker({
           return <NoFeaturesState spotId={spotId} onNavigate={onClose} />;
         }
         return (
-          <FlashList
+          <VirtualList
             data={listedFeatures}
             keyExtractor={(feature) => feature.id}
             renderItem={({ item }) => <FeatureRow feature={item} onPress={() => onSelect(item)} />}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Divider } from '../../components/divider';
 import { Column } from '../../components/flex';
 import { ListRow } from '../../components/list-row';
 import { Section } from '../../components/section';
+import { VirtualList } from '../../components/virtual-list';
 import { createSynonymKey } from '../../domain/catalogue/catalogue';
 import type { TrickSelection } from '../../domain/model';
 import { createNameKey } from '../../domain/text';
@@ -64,12 +64,11 @@ export function TrickOptionList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       // A new key resets the scroll offset, so that the best match is visible.
       key={searchText}
       data={createListItems(sections, searchText)}
       keyExtractor={(item) => (typeof item === 'string' ? `title:${item}` : `trick:${item.name}`)}
-      getItemType={(item) => typeof item}
       renderItem={renderListItem}
       ItemSeparatorComponent={Divider}
       keyboardShouldPersistTaps="handled"

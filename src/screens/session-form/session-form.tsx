@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, Stack } from 'expo-router';
 import { type FormikErrors, getIn } from 'formik';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,6 +8,7 @@ import { Button } from '../../components/button';
 import { FormFooter } from '../../components/form/form-footer';
 import { FormScrollView } from '../../components/form/form-scroll-view';
 import { QueryContent } from '../../components/query-content';
+import { VirtualList, type VirtualListRef } from '../../components/virtual-list';
 import type { SessionFormData } from '../../database/session-form';
 import {
   appendAttemptRow,
@@ -29,7 +29,7 @@ export function SessionForm({ data }: { data: SessionFormData }): ReactNode {
   // A refetch can resolve to another session, for example after midnight. The form keeps its own.
   const [initialData] = useState(data);
   const { initialValues, storedDate, newRowIndex } = initialData;
-  const listRef = useRef<FlashListRef<AttemptRow>>(null);
+  const listRef = useRef<VirtualListRef<AttemptRow>>(null);
   const [pickerTarget, setPickerTarget] = useState<PickerTarget | null>(null);
 
   function scrollToFirstError({ attempts, ...fieldErrors }: FormikErrors<SessionFormValues>): void {
@@ -71,11 +71,13 @@ export function SessionForm({ data }: { data: SessionFormData }): ReactNode {
       <QueryContent query={useSpotFeatures(values.spotId)}>
         {(features) => (
           <>
-            <FlashList
+            <VirtualList
               ref={listRef}
               data={values.attempts}
               keyExtractor={(row) => row.id}
               initialScrollIndex={newRowIndex}
+              // Keeps the visible rows in position while those above them are first measured.
+              maintainVisibleContentPosition={{ disabled: false }}
               renderScrollComponent={FormScrollView}
               contentContainerStyle={styles.list}
               ListHeaderComponent={

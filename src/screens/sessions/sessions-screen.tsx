@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, Stack } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useState } from 'react';
@@ -7,6 +6,7 @@ import { ActionBar } from '../../components/action-bar';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { QueryContent } from '../../components/query-content';
+import { VirtualList } from '../../components/virtual-list';
 import { useSessionDrafts } from '../../queries/session-drafts';
 import { useSessionSummaries } from '../../queries/sessions';
 import { SPACING } from '../../theme/dimensions';
@@ -40,7 +40,7 @@ export function SessionsScreen(): ReactNode {
                 />
               ) : (
                 <>
-                  <FlashList
+                  <VirtualList
                     data={sessions}
                     keyExtractor={(session) => session.id}
                     renderItem={({ item }) => <SessionCard session={item} />}
@@ -48,7 +48,6 @@ export function SessionsScreen(): ReactNode {
                       <SessionDraftList drafts={drafts} navigate={router.navigate} />
                     }
                     onEndReached={() => setLimit(sessions.length + PAGE_SIZE)}
-                    maintainVisibleContentPosition={{ disabled: true }}
                     contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
                   />
                   <ActionBar>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, Stack } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { ActionBar } from '../../components/action-bar';
 import { Button } from '../../components/button';
 import { QueryContent } from '../../components/query-content';
 import { Text } from '../../components/text';
+import { VirtualList } from '../../components/virtual-list';
 import { usePreferences } from '../../queries/preferences';
 import { useSpots } from '../../queries/spots';
 import { SPACING } from '../../theme/dimensions';
@@ -25,7 +25,7 @@ export function SpotLibraryScreen(): ReactNode {
             <NoSpotsState />
           ) : (
             <>
-              <FlashList
+              <VirtualList
                 data={spots}
                 keyExtractor={(spot) => spot.id}
                 renderItem={({ item }) => (
@@ -38,7 +38,6 @@ export function SpotLibraryScreen(): ReactNode {
                     The Map and Progress tabs show your active spot. Coverage here is all-time.
                   </Text>
                 }
-                maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.content}
               />
               <ActionBar>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 
 import { Divider } from '../../components/divider';
@@ -6,6 +5,7 @@ import { Column } from '../../components/flex';
 import { ListRow } from '../../components/list-row';
 import { QueryContent } from '../../components/query-content';
 import { Text } from '../../components/text';
+import { VirtualList } from '../../components/virtual-list';
 import type { Trick } from '../../domain/model';
 import { listSynonymousTricks, searchTricks } from '../../domain/trick-search';
 import { useTricks } from '../../queries/tricks';
@@ -27,9 +27,15 @@ export function MergePicker({ source, onSelect }: MergePickerProps): ReactNode {
         {(tricks) => {
           const otherTricks = tricks.filter((trick) => trick.id !== source.id);
           const synonyms = listSynonymousTricks(otherTricks, source.name);
+          const matches = searchTricks([...new Set([...synonyms, ...otherTricks])], searchText);
+          if (matches.length === 0) {
+            return (
+              <Text color="secondaryText">No other trick found. To change the name, use Edit.</Text>
+            );
+          }
           return (
-            <FlashList
-              data={searchTricks([...new Set([...synonyms, ...otherTricks])], searchText)}
+            <VirtualList
+              data={matches}
               keyExtractor={(trick) => trick.id}
               renderItem={({ item }) => (
                 <ListRow
@@ -41,12 +47,6 @@ export function MergePicker({ source, onSelect }: MergePickerProps): ReactNode {
                 />
               )}
               ItemSeparatorComponent={Divider}
-              ListEmptyComponent={
-                <Text color="secondaryText">
-                  No other trick found. To change the name, use Edit.
-                </Text>
-              }
-              maintainVisibleContentPosition={{ disabled: true }}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="on-drag"
             />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -10,6 +9,7 @@ import { EmptyState } from '../../components/empty-state';
 import { ChipGroup } from '../../components/form/chip-group';
 import { QueryContent } from '../../components/query-content';
 import { ScreenHeader } from '../../components/screen-header';
+import { VirtualList } from '../../components/virtual-list';
 import type { TrickStats } from '../../database/tricks';
 import { searchTricks } from '../../domain/trick-search';
 import { sortTricks, TRICK_SORT_KEYS, type TrickSortKey } from '../../domain/trick-sort';
@@ -56,14 +56,13 @@ function TrickGrid({ tricks }: { tricks: TrickStats[] }): ReactNode {
           action={{ label: 'Add it as a trick', onPress: () => openTrickForm(searchText.trim()) }}
         />
       ) : (
-        <FlashList
+        <VirtualList
           // A new key resets the scroll offset, so that the first tiles of the new order are visible.
           key={`${sortKey} ${searchText}`}
           data={visibleTricks}
           numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
           keyExtractor={(trick) => trick.id}
           renderItem={({ item }) => <TrickTile trick={item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.grid}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

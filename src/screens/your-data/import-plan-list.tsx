@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { Card } from '../../components/card';
 import { Column } from '../../components/flex';
 import { ListRow } from '../../components/list-row';
 import { Section } from '../../components/section';
+import { VirtualList } from '../../components/virtual-list';
 import { formatDate } from '../../domain/dates';
 import { formatCount } from '../../domain/text';
 import type { ImportPlan } from '../../formats/csv/plan-import';
@@ -58,20 +58,18 @@ export function ImportPlanList({
   const { issues, skippedSessions } = plan;
   const skippedTitle = `${formatCount(skippedSessions.length, 'session')} skipped: already in your logbook`;
   return (
-    <FlashList
+    <VirtualList
       data={[
         ...listSectionItems(formatCount(issues.length, 'problem'), issues),
         ...listSectionItems(skippedTitle, skippedSessions),
       ]}
       renderItem={renderItem}
-      getItemType={(item) => typeof item}
       ListHeaderComponent={
         <Column gap="lg">
           {header}
           <ImportSummary plan={plan} />
         </Column>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

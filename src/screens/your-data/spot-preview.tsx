@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -6,6 +5,7 @@ import { Divider } from '../../components/divider';
 import { FeatureRow } from '../../components/feature/feature-row';
 import { Column } from '../../components/flex';
 import { Section } from '../../components/section';
+import { VirtualList } from '../../components/virtual-list';
 import { SAVE_ERROR_MESSAGE } from '../../domain/labels';
 import type { SpotLayout } from '../../domain/logbook';
 import { formatCount } from '../../domain/text';
@@ -36,7 +36,7 @@ export function SpotPreview({
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={layout.features}
         renderItem={({ item }) => <FeatureRow feature={item} />}
         ItemSeparatorComponent={Divider}
