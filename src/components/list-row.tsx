@@ -1,12 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../theme/dimensions';
 import { useColors } from '../theme/use-colors';
 import { Column } from './flex';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** Above this font scale the detail goes below the title, which needs the row's full width. */
+const MAX_INLINE_DETAIL_FONT_SCALE = 1.3;
 
 type ListRowProps = {
   title: string;
@@ -28,6 +31,12 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactNode {
   const colors = useColors();
+  const isDetailInline = useWindowDimensions().fontScale <= MAX_INLINE_DETAIL_FONT_SCALE;
+  const detailText = detail ? (
+    <Text variant="caption" color="secondaryText" style={isDetailInline && styles.inlineDetail}>
+      {detail}
+    </Text>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -38,12 +47,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {!isDetailInline && detailText}
       </Column>
-      {detail ? (
-        <Text variant="caption" color="secondaryText" align="right" style={styles.detail}>
-          {detail}
-        </Text>
-      ) : null}
+      {isDetailInline && detailText}
       {trailing}
     </>
   );
@@ -64,6 +70,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
-  detail: { maxWidth: '45%' },
+  inlineDetail: { maxWidth: '45%', textAlign: 'right' },
   pressableRow: { minHeight: 56 },
 });

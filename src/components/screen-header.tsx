@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING, TOUCH_TARGET } from '../theme/dimensions';
 import { useColors } from '../theme/use-colors';
@@ -10,6 +10,9 @@ import { Touchable } from './touchable';
 
 /** A longer title uses a smaller font, so that the header leaves room for the screen. */
 const MAX_LARGE_TITLE_LENGTH = 14;
+
+/** In dp at font scale 1. With less room, the controls wrap below the title. */
+const MIN_TITLE_WIDTH = 124;
 
 type ScreenHeaderProps = {
   title: string;
@@ -28,6 +31,8 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const titleStyle = [styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }];
   const titleContent = (
     <>
       <Row gap="xs">
@@ -53,12 +58,12 @@ export function ScreenHeader({
         <Touchable
           {...titleAction}
           accessibilityLabel={subtitle ? `${title}, ${subtitle}` : title}
-          style={styles.title}
+          style={titleStyle}
         >
           {titleContent}
         </Touchable>
       ) : (
-        <View style={styles.title}>{titleContent}</View>
+        <View style={titleStyle}>{titleContent}</View>
       )}
       {children}
     </Row>
@@ -67,5 +72,5 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  title: { flexGrow: 1, flexBasis: 110, minHeight: TOUCH_TARGET.regular, justifyContent: 'center' },
+  title: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET.regular, justifyContent: 'center' },
 });
