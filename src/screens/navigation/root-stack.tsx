@@ -14,6 +14,8 @@ export function RootStack(): ReactNode {
       <Stack
         screenOptions={{
           title: '',
+          // On iOS 26 a swipe anywhere would go back, including a map pan and a sliding glove.
+          fullScreenGestureEnabled: false,
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',
           headerTintColor: colors.accent,
