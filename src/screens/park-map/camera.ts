@@ -2,7 +2,7 @@ import { CANVAS_SIZE, type Point } from '../../domain/model';
 
 // A worklet can call only the worklets that are declared above it.
 
-export const MIN_ZOOM = 0.5;
+const MIN_ZOOM = 0.5;
 export const MAX_ZOOM = 4;
 
 const MAX_FIT_ZOOM = 1.25;
@@ -15,7 +15,7 @@ export type Size = { width: number; height: number };
 /** `x` and `y` are the canvas point at the centre of the viewport. */
 export type Camera = Point & { zoom: number };
 
-export function clampNumber(value: number, minimum: number, maximum: number): number {
+function clampNumber(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(Math.max(value, minimum), maximum);
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '../../components/flex';
+import { ProgressBar } from '../../components/progress-bar';
 import { Text } from '../../components/text';
 import { formatFraction, type Fraction } from '../../domain/fraction';
 import { FEATURE_TYPES } from '../../domain/model';
@@ -12,15 +13,11 @@ import {
   type StyleScore,
 } from '../../domain/style-score';
 import { usePreferences } from '../../queries/preferences';
-import { RADIUS } from '../../theme/dimensions';
-import { useColors } from '../../theme/use-colors';
 
 type ScorePartProps = { name: string; detail: string; points: Fraction; maxPoints: number };
 
 function ScorePart({ name, detail, points, maxPoints }: ScorePartProps): ReactNode {
-  const colors = useColors();
   const pointsLabel = formatFraction(points, usePreferences().rounding);
-  const fillPercentage = (100 * points.numerator) / (points.denominator * maxPoints);
   return (
     <Column
       accessible
@@ -37,11 +34,7 @@ function ScorePart({ name, detail, points, maxPoints }: ScorePartProps): ReactNo
           <Text variant="label">{pointsLabel}</Text> / {maxPoints}
         </Text>
       </Row>
-      <View style={[styles.bar, { backgroundColor: colors.border }]}>
-        <View
-          style={[styles.bar, { width: `${fillPercentage}%`, backgroundColor: colors.accent }]}
-        />
-      </View>
+      <ProgressBar fraction={points.numerator / (points.denominator * maxPoints)} />
     </Column>
   );
 }
@@ -93,5 +86,4 @@ export function ScoreParts({
 
 const styles = StyleSheet.create({
   points: { flexShrink: 0 },
-  bar: { height: 8, borderRadius: RADIUS.pill },
 });
