@@ -17,6 +17,9 @@ import { assertTrickDetails, assertTrickTiles } from './figures/trick-figures';
 import { createModel, type Model } from './model/model';
 import { listSeasonYears } from './model/selectors';
 
+/** Shrinking a failure can take minutes. At this limit it reports the shortest sequence so far. */
+const TIME_LIMIT_MS = 240_000;
+
 async function assertEveryFigure(reader: Reader, model: Model) {
   await assertSpotLibrary(reader, model);
   await assertSessionList(reader, model);
@@ -52,22 +55,31 @@ async function runCommands(setupCommands: Command[], commands: Command[]) {
   return model;
 }
 
-it('shows the figures of a naive model after every random change', async () => {
-  const reachedKeys = new Set<string>();
+it(
+  'shows the figures of a naive model after every random change',
+  async () => {
+    const reachedKeys = new Set<string>();
 
-  await fc.assert(
-    fc.property(
-      // The default bias favours short sequences, which reach few milestones.
-      fc.noBias(setupCommandsArbitrary),
-      fc.noBias(commandsArbitrary),
-      async (setupCommands, commands) => {
-        const { milestoneDates } = await runCommands(setupCommands, commands);
-        for (const key of Object.values(milestoneDates).flatMap(Object.keys)) reachedKeys.add(key);
+    await fc.assert(
+      fc.property(
+        // The default bias favours short sequences, which reach few milestones.
+        fc.noBias(setupCommandsArbitrary),
+        fc.noBias(commandsArbitrary),
+        async (setupCommands, commands) => {
+          const { milestoneDates } = await runCommands(setupCommands, commands);
+          for (const key of Object.values(milestoneDates).flatMap(Object.keys))
+            reachedKeys.add(key);
+        },
+      ),
+      {
+        seed: 1,
+        numRuns: 25,
+        plugins: [fc.interruptAfterTimeLimit(TIME_LIMIT_MS, { failOnInterrupt: true })],
       },
-    ),
-    { seed: 1, numRuns: 25 },
-  );
+    );
 
-  // Fails when a change of the seed or the weights leaves a milestone untested.
-  expect(reachedKeys).toEqual(new Set(MILESTONE_KEYS));
-});
+    // Fails when a change of the seed or the weights leaves a milestone untested.
+    expect(reachedKeys).toEqual(new Set(MILESTONE_KEYS));
+  },
+  2 * TIME_LIMIT_MS,
+);

@@ -5,6 +5,7 @@ import type { Reader } from '../../../src/database/transaction';
 import { calculateBandProgress } from '../../../src/domain/bands';
 import { calculateStyleScore, type ScoreInputs } from '../../../src/domain/style-score';
 import { formatSummaryText } from '../../../src/domain/summary-text';
+import { listSignatureTricks } from '../model/milestones';
 import type { Model } from '../model/model';
 import { describeScore } from '../model/score';
 import { listAttempts, listSeasonSessions, listSeasonYears } from '../model/selectors';
@@ -33,13 +34,16 @@ export async function assertStyle(reader: Reader, model: Model, seasonYear: numb
 }
 
 export async function assertProgressAndSummary(reader: Reader, model: Model, seasonYear: number) {
+  const sessions = listSeasonSessions(model, seasonYear);
+
   const { report, activeSpot } = await getProgressData(reader, seasonYear);
   const summary = formatSummaryText(report, await getPreferences(reader));
   const [textBeforeMilestones] = summary.split('Milestones');
 
   expect(report.milestoneDates).toEqual(model.milestoneDates[seasonYear] ?? {});
   expect({ ...report, activeSpot }).toMatchObject({
-    sessions: listSeasonSessions(model, seasonYear).map(({ date, mark }) => ({ date, mark })),
+    sessions: sessions.map(({ date, mark }) => ({ date, mark })),
+    signatureTrickCount: listSignatureTricks(model, listAttempts(sessions)).length,
     spots: listSeasonCoverage(model, seasonYear),
     activeSpot: model.activeSpot ? buildExpectedSpot(model, model.activeSpot) : null,
   });

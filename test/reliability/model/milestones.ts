@@ -16,16 +16,19 @@ import {
 /** By milestone key, whether its condition holds. */
 type Conditions = Record<string, boolean>;
 
-function checkAttemptConditions(model: Model, attempts: ModelAttempt[]): Conditions {
-  const score = calculateScore(attempts);
-  const signatureTricks = model.tricks.filter((trick) => {
+export function listSignatureTricks(model: Model, attempts: ModelAttempt[]) {
+  return model.tricks.filter((trick) => {
     const { attemptCount, landingCount } = countAttempts(filterByTrick(attempts, trick));
     return trick.difficulty === 5 && attemptCount >= 4 && landingCount / attemptCount >= 0.5;
   });
+}
+
+function checkAttemptConditions(model: Model, attempts: ModelAttempt[]): Conditions {
+  const score = calculateScore(attempts);
   return {
     firstLanding: listLandings(attempts).length > 0,
     fiveTricks: countLandedTricks(attempts) >= 5,
-    signatureBag: signatureTricks.length >= 5,
+    signatureBag: listSignatureTricks(model, attempts).length >= 5,
     ...Object.fromEntries(BANDS.map((band) => [band.key, score >= band.floor])),
   };
 }

@@ -1,4 +1,4 @@
-import type { Model, ModelAttempt } from './model';
+import type { Model, ModelAttempt, ModelFeature } from './model';
 import { describeScore, formatPercentage } from './score';
 import {
   compareByName,
@@ -11,6 +11,10 @@ import {
   splitByCoverage,
 } from './selectors';
 
+function countTypes(features: ModelFeature[]) {
+  return new Set(features.map((feature) => feature.type)).size;
+}
+
 export function listSeasonCoverage(model: Model, seasonYear: number) {
   const attempts = listAttempts(listSeasonSessions(model, seasonYear));
   const isPastSeason = seasonYear < getSeasonYear(model, model.today);
@@ -18,8 +22,12 @@ export function listSeasonCoverage(model: Model, seasonYear: number) {
     const lastAttempt = attempts.findLast((attempt) => attempt.feature.spot === spot);
     const step = isPastSeason && lastAttempt ? lastAttempt.step : model.step;
     const { covered, uncovered } = splitByCoverage(listSpotFeatures(model, spot), attempts, step);
-    const totalCount = covered.length + uncovered.length;
-    return { name: spot.name, features: { coveredCount: covered.length, totalCount } };
+    const counted = [...covered, ...uncovered];
+    return {
+      name: spot.name,
+      features: { coveredCount: covered.length, totalCount: counted.length },
+      types: { coveredCount: countTypes(covered), totalCount: countTypes(counted) },
+    };
   });
 }
 
