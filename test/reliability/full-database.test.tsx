@@ -8,8 +8,10 @@ import { fillField, pressButton } from '../user-actions';
 /** The longest notes, so that a session cannot fit in the remainder of a page. */
 const NOTES = 'Icy. '.repeat(99) + 'Fast.';
 
-async function insertSessionsUntilFailure(database: TestDatabase) {
-  while (true) await insertSession(database, { date: '2027-01-06', notes: NOTES });
+async function insertSessions(database: TestDatabase, sessionCount: number) {
+  for (let index = 0; index < sessionCount; index++) {
+    await insertSession(database, { date: '2027-01-06', notes: NOTES });
+  }
 }
 
 function listTodaysSessions(database: TestDatabase) {
@@ -21,7 +23,7 @@ async function saveSessionToFullDatabase() {
   await insertFeature(database);
   // SQLite raises a lower limit to the current page count.
   database.selectRows('PRAGMA max_page_count = 1');
-  await expect(insertSessionsUntilFailure(database)).rejects.toThrow('database or disk is full');
+  await expect(insertSessions(database, 20)).rejects.toThrow('database or disk is full');
 
   await renderApp(database);
   await pressButton('New session');
