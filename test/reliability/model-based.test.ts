@@ -37,7 +37,7 @@ async function assertEveryFigure(reader: Reader, model: Model) {
   }
 }
 
-/** Compares the app with the model after each of `commands`, and returns the final model. */
+/** Compares the app with the model after each of `commands`. Returns the milestones reached. */
 async function runCommands(setupCommands: Command[], commands: Command[]) {
   const database = await createTestDatabase();
   const model = createModel('2027-01-07');
@@ -46,13 +46,15 @@ async function runCommands(setupCommands: Command[], commands: Command[]) {
     database,
     write: (operation, input) => database.write((transaction) => operation(transaction, input)),
   };
+  const reachedKeys: string[] = [];
   for (const command of setupCommands) await command.run(context);
   for (const command of commands) {
     if (!command.canRun(model)) continue;
     await command.run(context);
     await database.read((reader) => assertEveryFigure(reader, model));
+    reachedKeys.push(...Object.values(model.milestoneDates).flatMap(Object.keys));
   }
-  return model;
+  return reachedKeys;
 }
 
 it(
@@ -66,9 +68,7 @@ it(
         fc.noBias(setupCommandsArbitrary),
         fc.noBias(commandsArbitrary),
         async (setupCommands, commands) => {
-          const { milestoneDates } = await runCommands(setupCommands, commands);
-          for (const key of Object.values(milestoneDates).flatMap(Object.keys))
-            reachedKeys.add(key);
+          for (const key of await runCommands(setupCommands, commands)) reachedKeys.add(key);
         },
       ),
       {

@@ -17,7 +17,7 @@ export const setupCommandsArbitrary = fc
   .tuple(
     createSpotCommand,
     repeatCommand(createFeatureCommand, 12),
-    repeatCommand(createTrickCommand, 20),
+    repeatCommand(createTrickCommand, 24),
     repeatCommand(addRowCommand, 5),
   )
   .map((commands) => commands.flat());

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { updatePreferences } from '../../../src/database/update-preferences';
 import type { IsoDate } from '../../../src/domain/model';
+import { backUpDatabase, restoreBackupText } from '../../file-helpers';
 import { replaceRecords } from '../model/milestones';
 import { addDays } from '../model/model';
 import { getSeasonYear, listSeasonYears } from '../model/selectors';
@@ -49,9 +50,15 @@ const updateSettingsCommand = defineCommand('updateSettings', {
   },
 });
 
+/** Leaves the model as it is, because restoring a current backup must change no figure. */
+const restoreBackupCommand = defineCommand('restoreBackup', {
+  run: async ({ database }) => restoreBackupText(database, await backUpDatabase(database)),
+});
+
 export const LOGBOOK_COMMANDS = [
   { weight: 4, arbitrary: advanceClockCommand },
   { weight: 3, arbitrary: advanceToSeasonBoundaryCommand },
   { weight: 2, arbitrary: updateSeasonStartCommand },
   { weight: 2, arbitrary: updateSettingsCommand },
+  { weight: 3, arbitrary: restoreBackupCommand },
 ];

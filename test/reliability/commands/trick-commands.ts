@@ -7,7 +7,10 @@ import { hasQuickLogRow, listAttempts } from '../model/selectors';
 import { defineCommand, indexArbitrary, selectItem } from './command';
 
 /** Difficulty 5 is more frequent, so that the highest milestones are within reach. */
-const difficultyArbitrary = fc.oneof(fc.integer({ min: 1, max: 5 }), fc.constant(5));
+const difficultyArbitrary = fc.oneof(
+  { weight: 1, arbitrary: fc.integer({ min: 1, max: 4 }) },
+  { weight: 3, arbitrary: fc.constant(5) },
+);
 
 export const createTrickCommand = defineCommand('createTrick', {
   inputs: { difficulty: difficultyArbitrary },
