@@ -1,4 +1,5 @@
 import type { AttemptCounts, Session } from '../domain/model';
+import type { DateRange } from '../domain/season';
 import { insertRows } from './insert-rows';
 import { recalculateMilestones } from './milestones';
 import type { Reader, Transaction } from './transaction';
@@ -9,16 +10,25 @@ export type SessionSummary = Pick<Session, 'id' | 'date' | 'mark' | 'notes'> &
 const SESSION_COLUMNS = ['id', 'spotId', 'date', 'mark', 'notes', 'createdAt'] as const;
 const SELECT_SESSION = `SELECT ${SESSION_COLUMNS.join(', ')} FROM session`;
 
-/** The last `limit` sessions, newest first. */
-export function listSessionSummaries(reader: Reader, limit: number): Promise<SessionSummary[]> {
+/** Dates compare as text, so `endDate` only has to sort after every date. */
+const ALL_DATES: DateRange = { startDate: '0000-01-01', endDate: '9999-12-32' };
+
+/** The last `limit` sessions in `range`, newest first. */
+export function listSessionSummaries(
+  reader: Reader,
+  limit: number,
+  range = ALL_DATES,
+): Promise<SessionSummary[]> {
   return reader.selectAll(
     `SELECT session.id, date, mark, notes,
        (SELECT name FROM spot WHERE id = session.spotId) AS spotName,
        count(landed) AS attemptCount, total(landed) AS landingCount
-     FROM (SELECT * FROM session ORDER BY date DESC, sequence DESC LIMIT ?) AS session
+     FROM (
+       SELECT * FROM session WHERE date >= ? AND date < ? ORDER BY date DESC, sequence DESC LIMIT ?
+     ) AS session
      LEFT JOIN attempt ON sessionDate = date AND sessionSequence = session.sequence
      GROUP BY date, session.sequence ORDER BY date DESC, session.sequence DESC`,
-    [limit],
+    [range.startDate, range.endDate, limit],
   );
 }
 

@@ -70,7 +70,7 @@ it('removes a session after its deletion is confirmed', async () => {
 it('offers Retry instead of an empty list when the read fails', async () => {
   const database = await createTestDatabase();
   await insertSession(database);
-  database.failStatements(/FROM session ORDER BY/);
+  database.failStatements(/AS landingCount/);
 
   await renderApp(database, '/sessions');
 
