@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { insertQuickLogRow } from './logging-factories';
+import { insertQuickLogRow } from './factories';
 import { renderApp } from './render-app';
 import { createTestDatabase } from './test-database';
 

@@ -1,5 +1,4 @@
-import { insertSession, setPreferences } from './factories';
-import { insertQuickLogRow } from './logging-factories';
+import { insertQuickLogRow, insertSession, setPreferences } from './factories';
 import { renderApp } from './render-app';
 import { createTestDatabase } from './test-database';
 

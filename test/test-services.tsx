@@ -24,3 +24,13 @@ export function createTestServices(database: TestDatabase) {
 }
 
 export type TestServices = ReturnType<typeof createTestServices>;
+
+export function buildPickedFile(content: string | Uint8Array, name = 'picked-file') {
+  const bytes = Buffer.from(content);
+  return {
+    name,
+    byteCount: bytes.length,
+    readBytes: jest.fn(async () => bytes),
+    release: jest.fn(),
+  };
+}

@@ -1,5 +1,4 @@
-import { insertSession, insertSpot, setPreferences } from '../../test/factories';
-import { insertQuickLogRow } from '../../test/logging-factories';
+import { insertQuickLogRow, insertSession, insertSpot, setPreferences } from '../../test/factories';
 import { createTestDatabase } from '../../test/test-database';
 import { logAttempts, type LoggedBatch, undoLoggedBatch } from './log-attempts';
 import { saveSessionReview } from './session-review';

@@ -1,3 +1,4 @@
+import { readMilestoneDates } from '../../test/database-reads';
 import {
   buildAttemptRow,
   insertFeature,
@@ -5,7 +6,6 @@ import {
   insertTrick,
   setPreferences,
 } from '../../test/factories';
-import { readMilestoneDates } from '../../test/season-fixtures';
 import { createTestDatabase, type TestDatabase } from '../../test/test-database';
 import type { SessionFormValues } from '../domain/session-form';
 import { deleteFeature, retireFeature, updateFeature } from './features';

@@ -1,9 +1,8 @@
 import { array, constantFrom, integer, oneof, option, record, sample } from 'fast-check';
 
-import { insertFeature, insertSession } from '../../test/factories';
-import { listTargets } from '../../test/target-logbook';
+import { listTargets } from '../../test/database-reads';
+import { insertFeature, insertSession, insertTrickResults } from '../../test/factories';
 import { createTestDatabase } from '../../test/test-database';
-import { insertTrickResults } from '../../test/trick-factories';
 import { findCatalogueTrick } from '../domain/catalogue/catalogue';
 import { FEATURE_TYPES, type FeatureType, type Risk, RISKS } from '../domain/model';
 import { calculateStyleScore } from '../domain/style-score';

@@ -1,9 +1,5 @@
-import {
-  createLogbook,
-  listTargets,
-  type LogEntry,
-  type TestPark,
-} from '../../test/target-logbook';
+import { listTargets } from '../../test/database-reads';
+import { createParkLogbook, type LogEntry, type TestPark } from '../../test/logbooks';
 import { formatScoreChange } from '../domain/targets/score-change';
 
 const PARK: TestPark = {
@@ -41,7 +37,7 @@ const EXPERT_ENTRIES: LogEntry[] = [
 ];
 
 async function listAdvice(entries: LogEntry[]) {
-  const targets = await listTargets(await createLogbook(PARK, entries));
+  const targets = await listTargets(await createParkLogbook(PARK, entries));
   return targets.map(
     ({ trick, feature, scoreChange, explanation }) =>
       `${formatScoreChange(scoreChange, 1)} ${trick.name} on ${feature.name}. ${explanation}`,

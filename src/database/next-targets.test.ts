@@ -1,10 +1,6 @@
+import { listTargets } from '../../test/database-reads';
 import { insertFeature, insertSpot, insertTrick } from '../../test/factories';
-import {
-  createLogbook,
-  listTargets,
-  type LogEntry,
-  type TestPark,
-} from '../../test/target-logbook';
+import { createParkLogbook, type LogEntry, type TestPark } from '../../test/logbooks';
 import type { Database } from './database';
 import { retireFeature } from './features';
 import { getNextTargets } from './next-targets';
@@ -18,7 +14,7 @@ async function listTitles(database: Database) {
 }
 
 it('accepts "FS 180" as the prerequisite Frontside 180', async () => {
-  const database = await createLogbook(JUMP_PARK, [['FS 180', 'Kicker', 'LLLL']]);
+  const database = await createParkLogbook(JUMP_PARK, [['FS 180', 'Kicker', 'LLLL']]);
 
   expect(await listTargets(database)).toContainEqual(
     expect.objectContaining({
@@ -29,7 +25,7 @@ it('accepts "FS 180" as the prerequisite Frontside 180', async () => {
 });
 
 it("applies the catalogue's feature types to the rider's own name for a trick", async () => {
-  const database = await createLogbook({ ...BOX_PARK, Rail: ['rail', 'low'] }, [
+  const database = await createParkLogbook({ ...BOX_PARK, Rail: ['rail', 'low'] }, [
     ['5050', 'Box', 'L'],
   ]);
 
@@ -37,7 +33,7 @@ it("applies the catalogue's feature types to the rider's own name for a trick", 
 });
 
 it('omits a second name for a landed trick', async () => {
-  const database = await createLogbook(BOX_PARK, [
+  const database = await createParkLogbook(BOX_PARK, [
     ['5050', 'Box', 'L'],
     ['50-50', 'Box', 'M'],
   ]);
@@ -46,7 +42,7 @@ it('omits a second name for a landed trick', async () => {
 });
 
 it('suggests a trick outside the catalogue only on a type where it was attempted', async () => {
-  const database = await createLogbook({ ...BOX_PARK, ...JUMP_PARK }, [
+  const database = await createParkLogbook({ ...BOX_PARK, ...JUMP_PARK }, [
     ['50-50', 'Box', 'L'],
     ['Straight air', 'Kicker', 'L'],
     ['Flying squirrel', 'Kicker', 'M'],
@@ -56,7 +52,7 @@ it('suggests a trick outside the catalogue only on a type where it was attempted
 });
 
 it('never suggests a first flip', async () => {
-  const database = await createLogbook(JUMP_PARK, [
+  const database = await createParkLogbook(JUMP_PARK, [
     ['Backside 360', 'Kicker', 'LLLL'],
     ['Backflip', 'Kicker', 'MM'],
   ]);
@@ -65,7 +61,7 @@ it('never suggests a first flip', async () => {
 });
 
 it("limits a trick that was never landed by the catalogue's difficulty too", async () => {
-  const database = await createLogbook(JUMP_PARK, [['Frontside 180', 'Kicker', 'LLLL']]);
+  const database = await createParkLogbook(JUMP_PARK, [['Frontside 180', 'Kicker', 'LLLL']]);
   await database.selectRows('UPDATE trick SET difficulty = 1');
   await insertTrick(database, { name: 'Frontside 360', difficulty: 1 });
 
@@ -76,7 +72,7 @@ it.each([
   ['LLLL', true],
   ['LMMM', false],
 ])('after results %s, offers a step up in risk: %s', async (results, isExpected) => {
-  const database = await createLogbook({ ...BOX_PARK, 'Long box': ['box', 'medium'] }, [
+  const database = await createParkLogbook({ ...BOX_PARK, 'Long box': ['box', 'medium'] }, [
     ['50-50', 'Box', results],
   ]);
 
@@ -90,7 +86,7 @@ it.each([
 ])(
   'after results %s on the highest landed risk, offers a step up: %s',
   async (results, isExpected) => {
-    const database = await createLogbook(
+    const database = await createParkLogbook(
       { ...BOX_PARK, 'Long box': ['box', 'medium'], 'High box': ['box', 'high'] },
       [
         ['50-50', 'Long box', results],
@@ -103,7 +99,7 @@ it.each([
 );
 
 it('steps up with a landed trick rather than an easier one that was never landed', async () => {
-  const database = await createLogbook({ ...JUMP_PARK, Mid: ['jump', 'medium'] }, [
+  const database = await createParkLogbook({ ...JUMP_PARK, Mid: ['jump', 'medium'] }, [
     ['Indy', 'Kicker', 'LLLL'],
   ]);
 
@@ -111,7 +107,7 @@ it('steps up with a landed trick rather than an easier one that was never landed
 });
 
 it('never suggests a step up to extreme risk', async () => {
-  const database = await createLogbook({ Big: ['jump', 'high'], Pro: ['jump', 'extreme'] }, [
+  const database = await createParkLogbook({ Big: ['jump', 'high'], Pro: ['jump', 'extreme'] }, [
     ['Straight air', 'Big', 'LLLL'],
   ]);
 
@@ -119,9 +115,10 @@ it('never suggests a step up to extreme risk', async () => {
 });
 
 it('omits a retired feature but counts its landings', async () => {
-  const database = await createLogbook({ Rail: ['rail', 'medium'], Kicker: ['jump', 'medium'] }, [
-    ['50-50', 'Rail', 'LLLL'],
-  ]);
+  const database = await createParkLogbook(
+    { Rail: ['rail', 'medium'], Kicker: ['jump', 'medium'] },
+    [['50-50', 'Rail', 'LLLL']],
+  );
 
   await database.write((transaction) => retireFeature(transaction, database.featureIds.Rail));
 
@@ -129,7 +126,7 @@ it('omits a retired feature but counts its landings', async () => {
 });
 
 it('omits the features of other spots', async () => {
-  const database = await createLogbook(BOX_PARK);
+  const database = await createParkLogbook(BOX_PARK);
   await insertFeature(database, { spotId: await insertSpot(database, 'South Park'), type: 'jump' });
 
   expect(await listTitles(database)).toEqual(['50-50 on Box']);
@@ -140,7 +137,7 @@ it.each<[string, TestPark, LogEntry[]]>([
   ['noAllowedFeature', { Rail: ['rail', 'medium'] }, []],
   ['noAllowedTrick', BOX_PARK, [['50-50', 'Box', 'L']]],
 ])('reports the cause %s when there are no targets', async (emptyCause, park, entries) => {
-  const database = await createLogbook(park, entries);
+  const database = await createParkLogbook(park, entries);
 
   expect(await database.read(getNextTargets)).toMatchObject({ targets: [], emptyCause });
 });

@@ -1,5 +1,4 @@
-import { insertFeature, insertSession, insertSpot } from '../../test/factories';
-import { insertQuickLogRow } from '../../test/logging-factories';
+import { insertFeature, insertQuickLogRow, insertSession, insertSpot } from '../../test/factories';
 import { createTestDatabase, type TestDatabase } from '../../test/test-database';
 import { deleteFeature, retireFeature } from './features';
 import { getQuickLog } from './quick-log';

@@ -1,5 +1,5 @@
+import { readSeasonReport } from '../../test/database-reads';
 import { insertFeature, insertSession, insertSpot } from '../../test/factories';
-import { readSeasonReport } from '../../test/season-fixtures';
 import { createTestDatabase, type TestDatabase } from '../../test/test-database';
 import { restoreFeature, retireFeature } from './features';
 

@@ -1,5 +1,10 @@
-import { buildAttemptRow, insertFeature, insertSpot, insertTrick } from '../../test/factories';
-import { insertSessionDraft } from '../../test/logging-factories';
+import {
+  buildAttemptRow,
+  insertFeature,
+  insertSessionDraft,
+  insertSpot,
+  insertTrick,
+} from '../../test/factories';
 import { createTestDatabase, type TestDatabase } from '../../test/test-database';
 import { deleteFeature } from './features';
 import { saveSession } from './save-session';

@@ -1,6 +1,5 @@
-import { insertFeature } from '../../test/factories';
+import { insertFeature, insertTrickResults } from '../../test/factories';
 import { createTestDatabase, type TestDatabase } from '../../test/test-database';
-import { insertTrickResults } from '../../test/trick-factories';
 import { getTrickDetails } from './trick-details';
 
 let database: TestDatabase;

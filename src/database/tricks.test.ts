@@ -1,6 +1,10 @@
-import { insertFeature, insertSession, insertTrick } from '../../test/factories';
+import {
+  insertFeature,
+  insertSession,
+  insertTrick,
+  insertTrickResults,
+} from '../../test/factories';
 import { createTestDatabase, type TestDatabase } from '../../test/test-database';
-import { insertTrickResults } from '../../test/trick-factories';
 import type { TrickSelection } from '../domain/model';
 import { addQuickLogRow } from './quick-log-rows';
 import { deleteTrick, findOrCreateTrick, listTrickStats, mergeTricks, updateTrick } from './tricks';

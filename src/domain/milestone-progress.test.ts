@@ -1,4 +1,4 @@
-import { buildSeasonReport } from '../../test/season-fixtures';
+import { buildSeasonReport } from '../../test/factories';
 import { calculateMilestoneProgress } from './milestone-progress';
 
 function buildSpot(name: string, coveredCount: number, totalCount: number) {

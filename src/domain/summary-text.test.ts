@@ -1,4 +1,4 @@
-import { buildSeasonReport } from '../../test/season-fixtures';
+import { buildSeasonReport } from '../../test/factories';
 import type { Preferences } from './model';
 import type { SeasonReport } from './season-report';
 import { formatSummaryText } from './summary-text';

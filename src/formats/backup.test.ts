@@ -1,4 +1,4 @@
-import { readFixture } from '../../test/file-helpers';
+import { readFixture } from '../../test/read-fixture';
 import { parseBackup } from './backup';
 
 const BACKUP_TEXT = readFixture('backup-v1.json');

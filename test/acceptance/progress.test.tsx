@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { layOutChart } from '../chart-actions';
 import { insertFeature, insertSession, insertSpot } from '../factories';
 import { renderApp } from '../render-app';
 import { createTestDatabase } from '../test-database';
-import { openTab, pressButton, selectChip } from '../user-actions';
+import { layOutChart, openTab, pressButton, selectChip } from '../user-actions';
 
 async function logSessionAndOpenProgress(mark: string) {
   const database = await createTestDatabase();

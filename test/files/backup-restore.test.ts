@@ -1,8 +1,10 @@
 import { getBackupStatus } from '../../src/database/backup-status';
 import { saveSession } from '../../src/database/save-session';
-import { createCompleteLogbook } from '../complete-logbook';
+import { dumpTables } from '../database-reads';
 import { buildAttemptRow, insertFeature, insertSession } from '../factories';
-import { backUpDatabase, dumpTables, readFixture, restoreBackupText } from '../file-helpers';
+import { backUpDatabase, restoreBackupText } from '../file-transfers';
+import { createCompleteLogbook } from '../logbooks';
+import { readFixture } from '../read-fixture';
 import { createTestDatabase } from '../test-database';
 
 // With the next test, this fails for a new table or column until the backup holds it.

@@ -1,5 +1,5 @@
 import { insertFeature, insertSession, insertSpot } from '../factories';
-import { exportCsvLines, exportCsvText, importCsvText } from '../file-helpers';
+import { exportCsvLines, exportCsvText, importCsvText } from '../file-transfers';
 import { createTestDatabase } from '../test-database';
 
 it('starts with a byte-order mark and the header', async () => {

@@ -1,5 +1,5 @@
 import { insertFeature } from '../factories';
-import { importCsvText, previewCsvText } from '../file-helpers';
+import { importCsvText, previewCsvText } from '../file-transfers';
 import { createTestDatabase, type TestDatabase } from '../test-database';
 
 /** Two seasons. The rail stood in the first, the jump in the second, and the box in both. */

@@ -1,5 +1,6 @@
 import { retireFeature } from '../../src/database/features';
 import { activateSpot } from '../../src/database/spots';
+import { dumpTables } from '../database-reads';
 import {
   insertFeature,
   insertSession,
@@ -7,13 +8,8 @@ import {
   insertTrick,
   setPreferences,
 } from '../factories';
-import {
-  dumpTables,
-  exportCsvLines,
-  importCsvText,
-  previewCsvText,
-  readFixture,
-} from '../file-helpers';
+import { exportCsvLines, importCsvText, previewCsvText } from '../file-transfers';
+import { readFixture } from '../read-fixture';
 import { createTestDatabase, type TestDatabase } from '../test-database';
 
 let database: TestDatabase;

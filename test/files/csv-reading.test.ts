@@ -1,4 +1,5 @@
-import { exportCsvLines, importCsvText, previewCsvText, readFixture } from '../file-helpers';
+import { exportCsvLines, importCsvText, previewCsvText } from '../file-transfers';
+import { readFixture } from '../read-fixture';
 import { createTestDatabase } from '../test-database';
 
 const CLEAN_TEXT = readFixture('csv/clean.csv');

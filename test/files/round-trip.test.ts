@@ -9,14 +9,9 @@ import { FEATURE_TYPES, RISKS } from '../../src/domain/model';
 import { createSeason } from '../../src/domain/season';
 import { createSeasonTally, getScoreInputs } from '../../src/domain/season-tally';
 import { calculateStyleScore } from '../../src/domain/style-score';
+import { dumpTables } from '../database-reads';
 import { insertFeature, insertSession, insertSpot } from '../factories';
-import {
-  backUpDatabase,
-  dumpTables,
-  exportCsvText,
-  importCsvText,
-  restoreBackupText,
-} from '../file-helpers';
+import { backUpDatabase, exportCsvText, importCsvText, restoreBackupText } from '../file-transfers';
 import { createTestDatabase, type TestDatabase } from '../test-database';
 
 const RUN_OPTIONS = { seed: 20270107, numRuns: 40 };

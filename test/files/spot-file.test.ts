@@ -2,9 +2,10 @@ import { createSpotFromLayout } from '../../src/database/spot-layout';
 import { findSpot } from '../../src/database/spots';
 import { parseSpotFile } from '../../src/formats/spot-file';
 import { createSpotFile } from '../../src/queries/file-transfers';
-import { createCompleteLogbook } from '../complete-logbook';
+import { dumpTables } from '../database-reads';
 import { insertSpot } from '../factories';
-import { dumpTables, readFixture } from '../file-helpers';
+import { createCompleteLogbook } from '../logbooks';
+import { readFixture } from '../read-fixture';
 import { createTestDatabase, type TestDatabase } from '../test-database';
 
 // Never regenerate the fixture: it stands for the spot files that riders already have.

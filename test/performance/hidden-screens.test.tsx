@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { insertQuickLogRow } from '../logging-factories';
+import { insertQuickLogRow } from '../factories';
 import { pressRowButton } from '../quick-log-screen';
 import { renderApp } from '../render-app';
 import { createTestDatabase } from '../test-database';

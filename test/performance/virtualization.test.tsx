@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createCsvFile, createSpotFile } from '../../src/queries/file-transfers';
 import { insertFeature, insertSession, insertSpot, insertTrick } from '../factories';
-import { pickFile } from '../file-actions';
 import { renderApp } from '../render-app';
 import { createTestDatabase } from '../test-database';
-import { pressButton } from '../user-actions';
+import { pickFile, pressButton } from '../user-actions';
 
 const RECORD_COUNT = 100;
 

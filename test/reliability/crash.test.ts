@@ -5,11 +5,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { text } from 'node:stream/consumers';
-
 import * as fc from 'fast-check';
 
 import { openDatabase } from '../../src/database/database';
-import { insertQuickLogRow } from '../logging-factories';
+import { insertQuickLogRow } from '../factories';
 import { createNodeSqliteConnection } from '../node-sqlite-connection';
 
 /** Each seed has a database of its own, so that the writers' start-ups overlap. */

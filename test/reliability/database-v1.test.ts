@@ -11,8 +11,8 @@ import { readLogbook } from '../../src/database/read-logbook';
 import { listTrickStats } from '../../src/database/tricks';
 import { formatSummaryText } from '../../src/domain/summary-text';
 import { insertSession } from '../factories';
-import { readFixture } from '../file-helpers';
 import { createNodeSqliteConnection } from '../node-sqlite-connection';
+import { readFixture } from '../read-fixture';
 import { createTestDatabase } from '../test-database';
 import { readSchema } from './read-schema';
 

@@ -5,7 +5,7 @@ import { createSqlJsConnection } from '../../dev/stand-ins/sql-js-connection';
 import type { SqlConnection } from '../../src/database/connection';
 import { openDatabase } from '../../src/database/database';
 import { trackNewMilestones } from '../../src/database/milestones';
-import { dumpTables } from '../file-helpers';
+import { dumpTables } from '../database-reads';
 import { readSchema } from './read-schema';
 import { createLogbook, type Write, WRITES } from './writes';
 

@@ -30,12 +30,13 @@ import { importCsv } from '../../src/queries/file-transfers';
 import {
   buildAttemptRow,
   insertFeature,
+  insertQuickLogRow,
   insertSession,
+  insertSessionDraft,
   insertSpot,
   insertTrick,
 } from '../factories';
-import { readFixture } from '../file-helpers';
-import { insertQuickLogRow, insertSessionDraft } from '../logging-factories';
+import { readFixture } from '../read-fixture';
 import { createTestDatabase } from '../test-database';
 
 /** Two seasons, with a record for each of `WRITES` to change. */

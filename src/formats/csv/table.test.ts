@@ -1,4 +1,4 @@
-import { readFixture } from '../../../test/file-helpers';
+import { readFixture } from '../../../test/read-fixture';
 import { parseCsvTable } from './table';
 
 it.each([

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { setPreferences } from '../../../test/factories';
+import { createParkLogbook, type TestPark } from '../../../test/logbooks';
 import { renderApp } from '../../../test/render-app';
-import { createLogbook, type TestPark } from '../../../test/target-logbook';
 import { pressButton } from '../../../test/user-actions';
 
 const PARK: TestPark = { 'Flat box': ['box', 'low'] };
@@ -11,7 +11,7 @@ it.each([
   [1, '+6.3'],
   [0, '+6'],
 ] as const)('shows the points at rounding %i as %s', async (rounding, expectedPoints) => {
-  const database = await createLogbook(PARK);
+  const database = await createParkLogbook(PARK);
   await setPreferences(database, { rounding });
 
   await renderApp(database, '/style');
@@ -20,7 +20,7 @@ it.each([
 });
 
 it('adds a target to Quick log with one press', async () => {
-  const database = await createLogbook(PARK);
+  const database = await createParkLogbook(PARK);
   await renderApp(database, '/style');
 
   await pressButton(/^50-50 on Flat box/);
@@ -32,7 +32,7 @@ it('adds a target to Quick log with one press', async () => {
 });
 
 it('says what to do when every feature is too risky', async () => {
-  const database = await createLogbook({ Kink: ['kinkedRail', 'high'] });
+  const database = await createParkLogbook({ Kink: ['kinkedRail', 'high'] });
 
   await renderApp(database, '/style');
 

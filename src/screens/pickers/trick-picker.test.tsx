@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { insertFeature, insertTrick } from '../../../test/factories';
+import { insertFeature, insertTrick, insertTrickResults } from '../../../test/factories';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase, type TestDatabase } from '../../../test/test-database';
 import type { TestServices } from '../../../test/test-services';
-import { insertTrickResults } from '../../../test/trick-factories';
 import { fillField, pressButton, selectChip } from '../../../test/user-actions';
 
 let database: TestDatabase;

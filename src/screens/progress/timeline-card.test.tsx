@@ -1,12 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { processColor } from 'react-native';
 
-import { layOutChart } from '../../../test/chart-actions';
 import { insertSession, setPreferences } from '../../../test/factories';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase, type TestDatabase } from '../../../test/test-database';
 import { createTestServices } from '../../../test/test-services';
-import { pressButton } from '../../../test/user-actions';
+import { layOutChart, pressButton } from '../../../test/user-actions';
 import NativeChartRenderer from '../../native/chart-renderer';
 
 /** Draws the timeline with echarts and the phone's SVG wrapper. */

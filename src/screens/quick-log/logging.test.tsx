@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pauseDatabase } from '../../../test/pause-database';
 import { pressRowButton, renderQuickLog } from '../../../test/quick-log-screen';
 import { spyOnRenders } from '../../../test/render-spy';
+import { pauseDatabase } from '../../../test/test-database';
 import { pressButton } from '../../../test/user-actions';
 import { QuickLogCard } from './quick-log-card';
 

@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { insertFeature, insertTrick } from '../../../test/factories';
-import { insertQuickLogRow } from '../../../test/logging-factories';
+import { insertFeature, insertQuickLogRow, insertTrick } from '../../../test/factories';
 import { pressRowButton, renderQuickLog } from '../../../test/quick-log-screen';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase } from '../../../test/test-database';

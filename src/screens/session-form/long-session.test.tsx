@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAttemptRow, insertFeature, insertSession, insertSpot } from '../../../test/factories';
-import { insertSessionDraft } from '../../../test/logging-factories';
+import {
+  buildAttemptRow,
+  insertFeature,
+  insertSession,
+  insertSessionDraft,
+  insertSpot,
+} from '../../../test/factories';
 import { renderApp } from '../../../test/render-app';
 import { spyOnRenders } from '../../../test/render-spy';
 import { createTestDatabase } from '../../../test/test-database';

@@ -1,8 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { insertSession, insertSpot } from '../../../test/factories';
-import { insertSessionDraft } from '../../../test/logging-factories';
+import { insertSession, insertSessionDraft, insertSpot } from '../../../test/factories';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase, type TestDatabase } from '../../../test/test-database';
 import { fillField, pressButton, pressConfirmationAction } from '../../../test/user-actions';

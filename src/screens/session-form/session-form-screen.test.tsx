@@ -1,9 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { insertFeature, insertSession, insertTrick } from '../../../test/factories';
-import { pauseDatabase } from '../../../test/pause-database';
 import { renderApp } from '../../../test/render-app';
-import { createTestDatabase } from '../../../test/test-database';
+import { createTestDatabase, pauseDatabase } from '../../../test/test-database';
 import type { TestServices } from '../../../test/test-services';
 import { fillField, findConfirmation, pressButton, selectChip } from '../../../test/user-actions';
 import { retireFeature } from '../../database/features';

@@ -1,11 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { insertFeature } from '../../../test/factories';
-import { findSharedFile, pickFile } from '../../../test/file-actions';
-import { readFixture } from '../../../test/file-helpers';
+import { readFixture } from '../../../test/read-fixture';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase } from '../../../test/test-database';
-import { pressButton } from '../../../test/user-actions';
+import { findSharedFile, pickFile, pressButton } from '../../../test/user-actions';
 
 async function renderSpotLibrary() {
   const database = await createTestDatabase();

@@ -6,13 +6,12 @@ import { DatabaseSync } from 'node:sqlite';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { insertSession } from '../../../test/factories';
-import { pickFile } from '../../../test/file-actions';
-import { readFixture } from '../../../test/file-helpers';
 import { createNodeSqliteConnection } from '../../../test/node-sqlite-connection';
+import { readFixture } from '../../../test/read-fixture';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase } from '../../../test/test-database';
 import { createTestServices } from '../../../test/test-services';
-import { pressButton } from '../../../test/user-actions';
+import { pickFile, pressButton } from '../../../test/user-actions';
 import { openDatabase } from '../../database/database';
 
 const PAGE_SIZE = 4096;

@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { insertFeature } from '../../../test/factories';
+import { insertFeature, insertTrickResults } from '../../../test/factories';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase, type TestDatabase } from '../../../test/test-database';
 import type { TestServices } from '../../../test/test-services';
-import { insertTrickResults } from '../../../test/trick-factories';
 import { findConfirmation, pressButton, pressConfirmationAction } from '../../../test/user-actions';
 
 let database: TestDatabase;

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { insertFeature, insertTrick } from '../../../test/factories';
+import { insertFeature, insertTrick, insertTrickResults } from '../../../test/factories';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase, type TestDatabase } from '../../../test/test-database';
-import { insertTrickResults } from '../../../test/trick-factories';
 import { fillField, pressButton, selectChip } from '../../../test/user-actions';
 
 let database: TestDatabase;

@@ -1,9 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { insertFeature, insertSpot, insertTrick } from '../../../test/factories';
+import {
+  insertFeature,
+  insertSpot,
+  insertTrick,
+  insertTrickResults,
+} from '../../../test/factories';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase } from '../../../test/test-database';
-import { insertTrickResults } from '../../../test/trick-factories';
 import { fillField, pressButton, selectChip } from '../../../test/user-actions';
 
 async function renderInventory() {

@@ -1,11 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { insertSession, insertSpot } from '../../../test/factories';
-import { findSharedFile, pickFile } from '../../../test/file-actions';
-import { readFixture } from '../../../test/file-helpers';
+import { readFixture } from '../../../test/read-fixture';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase } from '../../../test/test-database';
-import { findConfirmation, pressButton, pressConfirmationAction } from '../../../test/user-actions';
+import {
+  findConfirmation,
+  findSharedFile,
+  pickFile,
+  pressButton,
+  pressConfirmationAction,
+} from '../../../test/user-actions';
 
 const BACKUP_TEXT = readFixture('backup-v1.json');
 

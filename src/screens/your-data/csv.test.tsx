@@ -2,11 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { insertSession } from '../../../test/factories';
-import { findSharedFile, pickFile } from '../../../test/file-actions';
-import { importCsvText, readFixture } from '../../../test/file-helpers';
+import { importCsvText } from '../../../test/file-transfers';
+import { readFixture } from '../../../test/read-fixture';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase, type TestDatabase } from '../../../test/test-database';
-import { pressButton, selectChip } from '../../../test/user-actions';
+import { findSharedFile, pickFile, pressButton, selectChip } from '../../../test/user-actions';
 
 let database: TestDatabase;
 

@@ -1,11 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pickFile } from '../../../test/file-actions';
-import { buildPickedFile, readFixture } from '../../../test/file-helpers';
+import { readFixture } from '../../../test/read-fixture';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase } from '../../../test/test-database';
-import type { TestServices } from '../../../test/test-services';
-import { pressButton } from '../../../test/user-actions';
+import { buildPickedFile, type TestServices } from '../../../test/test-services';
+import { pickFile, pressButton } from '../../../test/user-actions';
 
 let services: TestServices;
 

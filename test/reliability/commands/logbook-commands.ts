@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { updatePreferences } from '../../../src/database/update-preferences';
 import type { IsoDate } from '../../../src/domain/model';
-import { backUpDatabase, restoreBackupText } from '../../file-helpers';
+import { backUpDatabase, restoreBackupText } from '../../file-transfers';
 import { replaceRecords } from '../model/milestones';
 import { addDays } from '../model/model';
 import { getSeasonYear, listSeasonYears } from '../model/selectors';

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { recordBackup } from '../src/database/backup-status';
 import type { Database } from '../src/database/database';
 import { restoreBackup } from '../src/database/write-logbook';
@@ -11,21 +9,6 @@ import {
   importCsv,
   previewCsvImport,
 } from '../src/queries/file-transfers';
-import type { TestDatabase } from './test-database';
-
-export function readFixture(path: string) {
-  return readFileSync(`test/fixtures/${path}`, 'utf8');
-}
-
-export function buildPickedFile(content: string | Uint8Array, name = 'picked-file') {
-  const bytes = Buffer.from(content);
-  return {
-    name,
-    byteCount: bytes.length,
-    readBytes: jest.fn(async () => bytes),
-    release: jest.fn(),
-  };
-}
 
 /** Returns the text of a backup, and records it as the last one. */
 export async function backUpDatabase(database: Database) {
@@ -54,22 +37,4 @@ export async function exportCsvText(database: Database) {
 /** The lines of the CSV export, without its header. */
 export async function exportCsvLines(database: Database) {
   return (await exportCsvText(database)).split('\r\n').slice(1, -1);
-}
-
-/**
- * The rows of every table, by table name, in storage order. That order replaces the `sequence`
- * values, whose gaps a restore closes.
- */
-export async function dumpTables(database: TestDatabase) {
-  const tables = await database.read((reader) =>
-    reader.selectAll<{ name: string }>("SELECT name FROM sqlite_schema WHERE type = 'table'"),
-  );
-  const dump: Record<string, Record<string, unknown>[]> = {};
-  for (const { name } of tables) {
-    const rows = await database.read((reader) =>
-      reader.selectAll<Record<string, unknown>>(`SELECT * FROM ${name} NOT INDEXED`),
-    );
-    dump[name] = rows.map(({ sequence, sessionSequence, ...row }) => row);
-  }
-  return dump;
 }

@@ -1,14 +1,17 @@
 import { retireFeature } from '../src/database/features';
 import { createId } from '../src/domain/id';
+import type { FeatureType, Risk } from '../src/domain/model';
 import {
   buildAttemptRow,
   insertFeature,
+  insertQuickLogRow,
   insertSession,
+  insertSessionDraft,
   insertSpot,
   insertTrick,
+  insertTrickResults,
   setPreferences,
 } from './factories';
-import { insertQuickLogRow, insertSessionDraft } from './logging-factories';
 import { createTestDatabase } from './test-database';
 
 /** A logbook that uses every table, and gives every column a value other than its default. */
@@ -48,4 +51,28 @@ export async function createCompleteLogbook() {
     ],
   });
   return database;
+}
+
+export type TestPark = Record<string, [FeatureType, Risk]>;
+
+/** `results` is in the notation of `insertTrickResults`. */
+export type LogEntry = [trick: string, featureName: string, results: string, date?: string];
+
+/** A database with `park` as its active spot and one session for each entry. */
+export async function createParkLogbook(park: TestPark, entries: LogEntry[] = []) {
+  const database = await createTestDatabase();
+  await insertSpot(database);
+  const featureIds: Record<string, string> = {};
+  for (const [name, [type, risk]] of Object.entries(park)) {
+    featureIds[name] = await insertFeature(database, { name, type, risk });
+  }
+  for (const [trick, featureName, results, date] of entries) {
+    await insertTrickResults(database, {
+      featureId: featureIds[featureName],
+      trick,
+      results,
+      date,
+    });
+  }
+  return { ...database, featureIds };
 }
