@@ -24,7 +24,7 @@ describe('logAttempts', () => {
 
     await logLanding();
 
-    expect(await database.selectRows('SELECT date, mark FROM session')).toEqual([
+    expect(database.selectRows('SELECT date, mark FROM session')).toEqual([
       { date: '2027-01-07', mark: 9 },
     ]);
   });
@@ -37,7 +37,7 @@ describe('logAttempts', () => {
 
     await logLanding();
 
-    expect(await database.selectRows('SELECT sessionId FROM attempt')).toEqual([
+    expect(database.selectRows('SELECT sessionId FROM attempt')).toEqual([
       { sessionId: latestSession.id },
     ]);
   });
@@ -49,7 +49,7 @@ describe('logAttempts', () => {
 
     await logLanding();
 
-    expect(await database.selectRows('SELECT sessionDate FROM attempt ORDER BY sequence')).toEqual([
+    expect(database.selectRows('SELECT sessionDate FROM attempt ORDER BY sequence')).toEqual([
       { sessionDate: '2027-01-07' },
       { sessionDate: '2027-01-08' },
     ]);
@@ -60,9 +60,10 @@ describe('logAttempts', () => {
 
     await logLanding();
 
-    expect(await database.selectRows('SELECT key, achievedAt FROM milestoneRecord')).toContainEqual(
-      { key: 'firstLanding', achievedAt: '2027-01-07' },
-    );
+    expect(database.selectRows('SELECT key, achievedAt FROM milestoneRecord')).toContainEqual({
+      key: 'firstLanding',
+      achievedAt: '2027-01-07',
+    });
   });
 
   it('stores nothing when the feature of one row is deleted', async () => {
@@ -72,7 +73,7 @@ describe('logAttempts', () => {
       'FOREIGN KEY',
     );
 
-    expect(await database.selectRows('SELECT id FROM session')).toEqual([]);
+    expect(database.selectRows('SELECT id FROM session')).toEqual([]);
   });
 });
 
@@ -82,7 +83,7 @@ describe('undoLoggedBatch', () => {
 
     await undoBatch(await logLanding());
 
-    expect(await database.selectRows('SELECT id FROM session')).toEqual([]);
+    expect(database.selectRows('SELECT id FROM session')).toEqual([]);
   });
 
   it('clears the milestones that the batch reached', async () => {
@@ -90,7 +91,7 @@ describe('undoLoggedBatch', () => {
 
     await undoBatch(await logLanding());
 
-    expect(await database.selectRows('SELECT key FROM milestoneRecord')).toEqual([]);
+    expect(database.selectRows('SELECT key FROM milestoneRecord')).toEqual([]);
   });
 
   it('keeps an empty session that the batch did not create', async () => {
@@ -99,7 +100,7 @@ describe('undoLoggedBatch', () => {
 
     await undoBatch(await logLanding());
 
-    expect(await database.selectRows('SELECT id FROM session')).toEqual([{ id }]);
+    expect(database.selectRows('SELECT id FROM session')).toEqual([{ id }]);
   });
 
   it.each([
@@ -114,7 +115,7 @@ describe('undoLoggedBatch', () => {
 
     await undoBatch(batch);
 
-    expect(await database.selectRows('SELECT mark, notes FROM session')).toEqual([review]);
+    expect(database.selectRows('SELECT mark, notes FROM session')).toEqual([review]);
   });
 
   it('keeps the attempts that were since added to a created session', async () => {
@@ -124,7 +125,7 @@ describe('undoLoggedBatch', () => {
 
     await undoBatch(firstBatch);
 
-    expect(await database.selectRows('SELECT id FROM attempt')).toEqual([
+    expect(database.selectRows('SELECT id FROM attempt')).toEqual([
       { id: secondBatch.attemptIds[0] },
     ]);
   });
@@ -136,6 +137,6 @@ describe('undoLoggedBatch', () => {
 
     await undoBatch(batch);
 
-    expect(await database.selectRows('SELECT id FROM attempt')).toEqual([]);
+    expect(database.selectRows('SELECT id FROM attempt')).toEqual([]);
   });
 });

@@ -90,7 +90,7 @@ describe('adding data', () => {
 
     await expect(insertLanding('2027-01-10')).rejects.toThrow('injected failure');
 
-    expect(await database.selectRows('SELECT id FROM session')).toEqual([]);
+    expect(database.selectRows('SELECT id FROM session')).toEqual([]);
   });
 });
 

@@ -62,7 +62,7 @@ it('never suggests a first flip', async () => {
 
 it("limits a trick that was never landed by the catalogue's difficulty too", async () => {
   const database = await createParkLogbook(JUMP_PARK, [['Frontside 180', 'Kicker', 'LLLL']]);
-  await database.selectRows('UPDATE trick SET difficulty = 1');
+  database.selectRows('UPDATE trick SET difficulty = 1');
   await insertTrick(database, { name: 'Frontside 360', difficulty: 1 });
 
   expect(await listTitles(database)).toEqual(['Straight air on Kicker', 'Cab 180 on Kicker']);

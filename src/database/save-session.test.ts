@@ -36,11 +36,11 @@ it('saves the same values twice as one session', async () => {
 it('leaves the attempts unchanged when the notes are edited', async () => {
   const { database, featureId } = await createDatabaseWithFeature();
   const values = await insertSession(database, { attempts: [{ featureId, quality: 6 }] });
-  const expectedRows = await database.selectRows('SELECT * FROM attempt');
+  const expectedRows = database.selectRows('SELECT * FROM attempt');
 
   await saveValues(database, { ...values, notes: 'Icy' });
 
-  expect(await database.selectRows('SELECT * FROM attempt')).toEqual(expectedRows);
+  expect(database.selectRows('SELECT * FROM attempt')).toEqual(expectedRows);
 });
 
 it('applies changed, removed and added rows in one save', async () => {
@@ -51,9 +51,7 @@ it('applies changed, removed and added rows in one save', async () => {
 
   await saveValues(database, { ...values, attempts: [changedRow, addedRow] });
 
-  expect(
-    await database.selectRows('SELECT id, landed, quality FROM attempt ORDER BY sequence'),
-  ).toEqual([
+  expect(database.selectRows('SELECT id, landed, quality FROM attempt ORDER BY sequence')).toEqual([
     { id: changedRow.id, landed: 0, quality: null },
     { id: addedRow.id, landed: 1, quality: 9 },
   ]);
@@ -66,7 +64,7 @@ it('creates one trick for two rows with the same new name', async () => {
     attempts: ['Method', 'method'].map((trick) => ({ featureId, trick })),
   });
 
-  expect(await database.selectRows('SELECT name FROM trick')).toEqual([{ name: 'Method' }]);
+  expect(database.selectRows('SELECT name FROM trick')).toEqual([{ name: 'Method' }]);
 });
 
 it('rolls back a trick created inline when the save fails', async () => {
@@ -75,7 +73,7 @@ it('rolls back a trick created inline when the save fails', async () => {
 
   await expect(insertSession(database, { attempts: [{ featureId }] })).rejects.toThrow('injected');
 
-  expect(await database.selectRows('SELECT * FROM trick')).toEqual([]);
+  expect(database.selectRows('SELECT * FROM trick')).toEqual([]);
 });
 
 it('rejects an attempt on a feature of another spot', async () => {

@@ -90,7 +90,7 @@ it('deletes the features, sessions and attempts of a deleted spot, and no others
 
   await database.write((transaction) => deleteSpot(transaction, deletedId));
 
-  expect(await database.selectRows('SELECT spotId FROM attempt')).toEqual([{ spotId: retainedId }]);
+  expect(database.selectRows('SELECT spotId FROM attempt')).toEqual([{ spotId: retainedId }]);
   expect(await database.read((reader) => countSpotContents(reader, deletedId))).toEqual({
     featureCount: 0,
     sessionCount: 0,

@@ -17,8 +17,8 @@ beforeEach(async () => {
   featureId = await insertFeature(database);
 });
 
-async function listMilestoneKeys() {
-  const rows = await database.selectRows('SELECT key FROM milestoneRecord');
+function listMilestoneKeys() {
+  const rows = database.selectRows('SELECT key FROM milestoneRecord');
   return rows.map((row) => row.key);
 }
 
@@ -127,7 +127,7 @@ describe('updateTrick', () => {
       updateTrick(transaction, { id, name: 'Indy', difficulty: 5 }),
     );
 
-    expect(await listMilestoneKeys()).toContain('parkRegular');
+    expect(listMilestoneKeys()).toContain('parkRegular');
   });
 });
 
@@ -138,9 +138,7 @@ describe('deleteTrick', () => {
 
     await database.write((transaction) => deleteTrick(transaction, indyId));
 
-    expect(await database.selectRows('SELECT trickId FROM attempt')).toEqual([
-      { trickId: melonId },
-    ]);
+    expect(database.selectRows('SELECT trickId FROM attempt')).toEqual([{ trickId: melonId }]);
   });
 
   it('clears a milestone that depended on the trick', async () => {
@@ -148,7 +146,7 @@ describe('deleteTrick', () => {
 
     await database.write((transaction) => deleteTrick(transaction, trickId));
 
-    expect(await listMilestoneKeys()).not.toContain('firstLanding');
+    expect(listMilestoneKeys()).not.toContain('firstLanding');
   });
 });
 
@@ -195,7 +193,7 @@ describe('mergeTricks', () => {
     await mergeSourceInto(destinationId);
 
     expect(
-      await database.selectRows('SELECT featureId, trickId FROM quickLogRow ORDER BY sequence'),
+      database.selectRows('SELECT featureId, trickId FROM quickLogRow ORDER BY sequence'),
     ).toEqual([
       { featureId, trickId: destinationId },
       { featureId: jumpId, trickId: destinationId },
@@ -206,11 +204,11 @@ describe('mergeTricks', () => {
     await insertSession(database, {
       attempts: ['Indy', 'Melon', 'Method'].map((trick) => ({ featureId, trick })),
     });
-    expect(await listMilestoneKeys()).toContain('fiveTricks');
+    expect(listMilestoneKeys()).toContain('fiveTricks');
 
     await mergeSourceInto(destinationId);
 
-    expect(await listMilestoneKeys()).not.toContain('fiveTricks');
+    expect(listMilestoneKeys()).not.toContain('fiveTricks');
   });
 
   it('changes nothing when a statement fails', async () => {

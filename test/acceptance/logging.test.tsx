@@ -65,9 +65,7 @@ it('check 10: deleting a feature removes its attempts from the land rate', async
   await pressButton(/^Indy/);
 
   expect(screen.getByText('100%')).toBeOnTheScreen();
-  expect(await database.selectRows('SELECT featureId FROM attempt')).toEqual([
-    { featureId: boxId },
-  ]);
+  expect(database.selectRows('SELECT featureId FROM attempt')).toEqual([{ featureId: boxId }]);
 });
 
 it('check 12: a session with attempts cannot change its spot', async () => {

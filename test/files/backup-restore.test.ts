@@ -20,7 +20,7 @@ it('has a value other than the default in every column of the complete logbook',
 
   const unusedColumns = [];
   for (const { tableName, name, defaultValue } of columns) {
-    const rows = await database.selectRows(
+    const rows = database.selectRows(
       `SELECT 1 FROM ${tableName} WHERE ${name} IS NOT ${defaultValue}`,
     );
     if (rows.length === 0) unusedColumns.push(`${tableName}.${name}`);

@@ -61,6 +61,6 @@ describe.each([
 
     await importCsvText(database, `date,notes,trick,landed\n2027-01-07,${expectedCell},,`);
 
-    expect(await database.selectRows('SELECT notes FROM session')).toEqual([{ notes }]);
+    expect(database.selectRows('SELECT notes FROM session')).toEqual([{ notes }]);
   });
 });

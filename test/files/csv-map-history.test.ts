@@ -22,15 +22,15 @@ function selectFullCoverageRecords() {
 it('retires only the new features that were not ridden this season', async () => {
   await importCsvText(database, TEXT);
 
-  expect(await database.selectRows('SELECT name FROM feature WHERE retiredAt IS NOT NULL')).toEqual(
-    [{ name: 'Old rail' }],
-  );
+  expect(database.selectRows('SELECT name FROM feature WHERE retiredAt IS NOT NULL')).toEqual([
+    { name: 'Old rail' },
+  ]);
 });
 
 it("dates full coverage of a new spot to the session that completed each season's features", async () => {
   await importCsvText(database, TEXT);
 
-  expect(await selectFullCoverageRecords()).toEqual([
+  expect(selectFullCoverageRecords()).toEqual([
     { achievedAt: '2026-01-17' },
     { achievedAt: '2027-01-02' },
   ]);
@@ -41,7 +41,7 @@ it('gives no full coverage while the stored map has a feature that the file lack
 
   await importCsvText(database, TEXT);
 
-  expect(await selectFullCoverageRecords()).toEqual([]);
+  expect(selectFullCoverageRecords()).toEqual([]);
 });
 
 describe('after an import of a past season, which retired its features', () => {
@@ -55,7 +55,7 @@ describe('after an import of a past season, which retired its features', () => {
   it("requires a later file's new features for full coverage", async () => {
     await importCsvText(database, TEXT);
 
-    expect(await selectFullCoverageRecords()).toEqual([
+    expect(selectFullCoverageRecords()).toEqual([
       { achievedAt: '2025-01-10' },
       { achievedAt: '2026-01-17' },
       { achievedAt: '2027-01-02' },

@@ -63,7 +63,7 @@ describe('a file with only the required columns', () => {
   it('activates the first spot', async () => {
     await importCsvText(database, TEXT);
 
-    expect(await database.selectRows('SELECT isActive FROM spot')).toEqual([{ isActive: 1 }]);
+    expect(database.selectRows('SELECT isActive FROM spot')).toEqual([{ isActive: 1 }]);
   });
 });
 

@@ -100,7 +100,7 @@ async function calculateSeasonScore(database: TestDatabase, startYear: number) {
 async function getFigures(database: TestDatabase) {
   const tricks = (await database.read(listTrickStats)).filter((trick) => trick.attemptCount > 0);
   return {
-    sessions: await database.selectRows(
+    sessions: database.selectRows(
       `SELECT dense_rank() OVER (ORDER BY date, session.sequence) AS sessionRank, date,
          spot.name AS spot, mark, notes, feature.name AS feature, type, trick.name AS trick,
          landed, quality

@@ -75,7 +75,7 @@ it('creates another spot with its own features at each import', async () => {
   await importSpotText(database, SPOT_TEXT);
 
   expect(
-    await database.selectRows('SELECT count(*) AS featureCount FROM feature GROUP BY spotId'),
+    database.selectRows('SELECT count(*) AS featureCount FROM feature GROUP BY spotId'),
   ).toEqual([{ featureCount: 2 }, { featureCount: 2 }]);
 });
 

@@ -59,7 +59,7 @@ it('leaves exactly 6 m stored when a feature is renamed in imperial', async () =
   await pressButton('Save');
 
   await screen.findByRole('button', { name: 'Edit layout' });
-  expect(await database.selectRows('SELECT name, lengthM FROM feature')).toEqual([
+  expect(database.selectRows('SELECT name, lengthM FROM feature')).toEqual([
     { name: 'Renamed', lengthM: 6 },
   ]);
 });

@@ -44,7 +44,7 @@ it('retires a feature from the delete confirmation, with its attempts intact', a
   await pressConfirmationAction(services, 'Retire');
 
   expect(await screen.findByText('0 features · 0% covered')).toBeOnTheScreen();
-  expect(await database.selectRows('SELECT id FROM attempt')).toHaveLength(3);
+  expect(database.selectRows('SELECT id FROM attempt')).toHaveLength(3);
 });
 
 it('brings a retired feature back from the feature list', async () => {

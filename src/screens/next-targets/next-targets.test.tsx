@@ -27,7 +27,7 @@ it('adds a target to Quick log with one press', async () => {
 
   expect(await screen.findByText('In line')).toBeOnTheScreen();
   expect(
-    await database.selectRows('SELECT name, featureId FROM quickLogRow JOIN trick ON id = trickId'),
+    database.selectRows('SELECT name, featureId FROM quickLogRow JOIN trick ON id = trickId'),
   ).toEqual([{ name: '50-50', featureId: database.featureIds['Flat box'] }]);
 });
 

@@ -25,9 +25,7 @@ it('stores a blank name as null', async () => {
   await fillField('Name', ' ');
   await pressButton('Save');
 
-  expect(await database.selectRows('SELECT riderName FROM preferences')).toEqual([
-    { riderName: null },
-  ]);
+  expect(database.selectRows('SELECT riderName FROM preferences')).toEqual([{ riderName: null }]);
 });
 
 it('refuses a name of 41 characters', async () => {

@@ -46,7 +46,7 @@ describe('a tap', () => {
     await pressButton('Clean lap');
     await screen.findByText('2 of 2 landed today');
 
-    expect(await database.selectRows(SELECT_ATTEMPTS)).toEqual([
+    expect(database.selectRows(SELECT_ATTEMPTS)).toEqual([
       { name: 'Nose press', landed: 1 },
       { name: 'Indy', landed: 1 },
     ]);
@@ -68,7 +68,7 @@ describe('taps that are faster than the commits', () => {
   it('are all stored in order', async () => {
     const { database } = await pressThreeButtonsBeforeFirstCommit();
 
-    expect(await database.selectRows(SELECT_ATTEMPTS)).toEqual([
+    expect(database.selectRows(SELECT_ATTEMPTS)).toEqual([
       { name: 'Indy', landed: 0 },
       { name: 'Nose press', landed: 1 },
       { name: 'Nose press', landed: 1 },
@@ -91,7 +91,7 @@ describe('a failed write', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent("Couldn't save, try again");
     expect(services.playHaptic.mock.calls).toEqual([['error']]);
-    expect(await database.selectRows(SELECT_ATTEMPTS)).toEqual([]);
+    expect(database.selectRows(SELECT_ATTEMPTS)).toEqual([]);
   });
 
   it('does not block the next tap', async () => {
@@ -134,7 +134,7 @@ describe('Undo', () => {
     resumeDatabase();
 
     await waitFor(() => expect(services.playHaptic).toHaveBeenCalledTimes(5));
-    expect(await database.selectRows(SELECT_ATTEMPTS)).toEqual([{ name: 'Nose press', landed: 1 }]);
+    expect(database.selectRows(SELECT_ATTEMPTS)).toEqual([{ name: 'Nose press', landed: 1 }]);
   });
 
   it('is disabled once every action is reverted', async () => {
@@ -174,7 +174,7 @@ describe('the quality mark', () => {
     await pressButton('8');
     await screen.findByText('Mark 8');
 
-    expect(await database.selectRows('SELECT quality FROM attempt ORDER BY sequence')).toEqual([
+    expect(database.selectRows('SELECT quality FROM attempt ORDER BY sequence')).toEqual([
       { quality: null },
       { quality: 8 },
     ]);
@@ -190,7 +190,7 @@ describe('the quality mark', () => {
     await pressButton('No mark');
     await screen.findByText('Add a mark');
 
-    expect(await database.selectRows('SELECT quality FROM attempt')).toEqual([{ quality: null }]);
+    expect(database.selectRows('SELECT quality FROM attempt')).toEqual([{ quality: null }]);
   });
 
   it('closes its panel at the next tap', async () => {

@@ -91,7 +91,7 @@ describe('Done', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Edit layout' })).toBeOnTheScreen();
-    expect(await database.selectRows('SELECT mark, notes FROM session')).toEqual([
+    expect(database.selectRows('SELECT mark, notes FROM session')).toEqual([
       { mark: 9, notes: 'Soft landings' },
     ]);
   });

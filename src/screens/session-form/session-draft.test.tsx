@@ -23,7 +23,7 @@ async function runPendingTimers() {
 }
 
 async function expectNoDraft(database: TestDatabase) {
-  await waitFor(async () => expect(await database.selectRows(SELECT_DRAFT_NOTES)).toEqual([]));
+  await waitFor(() => expect(database.selectRows(SELECT_DRAFT_NOTES)).toEqual([]));
 }
 
 describe('writing', () => {
@@ -34,10 +34,7 @@ describe('writing', () => {
     await fillField('Notes', 'Slush');
     await runPendingTimers();
 
-    expect(await database.selectRows(SELECT_DRAFT_NOTES)).toEqual([
-      { notes: 'Icy' },
-      { notes: 'Slush' },
-    ]);
+    expect(database.selectRows(SELECT_DRAFT_NOTES)).toEqual([{ notes: 'Icy' }, { notes: 'Slush' }]);
   });
 
   it('runs one write and no query for consecutive keystrokes', async () => {
@@ -65,7 +62,7 @@ describe('writing', () => {
 
     await act(async () => notifyStateChange?.('background'));
 
-    expect(await database.selectRows(SELECT_DRAFT_NOTES)).toEqual([{ notes: 'Slush' }]);
+    expect(database.selectRows(SELECT_DRAFT_NOTES)).toEqual([{ notes: 'Slush' }]);
   });
 
   it('stores no draft for an unchanged form', async () => {

@@ -52,7 +52,7 @@ describe('Save', () => {
 
     const saveToasts = services.showToast.mock.calls.filter(([text]) => text === 'Session saved');
     expect(saveToasts).toHaveLength(1);
-    expect(await database.selectRows('SELECT landed FROM attempt')).toEqual([{ landed: 1 }]);
+    expect(database.selectRows('SELECT landed FROM attempt')).toEqual([{ landed: 1 }]);
   });
 });
 
@@ -159,7 +159,7 @@ describe('a retired feature', () => {
     await pressButton('Save');
     await waitForSave(services);
 
-    expect(await database.selectRows('SELECT featureId, landed FROM attempt')).toEqual([
+    expect(database.selectRows('SELECT featureId, landed FROM attempt')).toEqual([
       { featureId, landed: 0 },
     ]);
   });

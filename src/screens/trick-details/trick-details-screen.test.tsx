@@ -44,7 +44,7 @@ it('asks before deleting, and counts the attempts', async () => {
   await pressButton('Delete');
 
   expect((await findConfirmation(services)).message).toBe('Delete FS 180 and its 3 attempts?');
-  expect(await database.selectRows('SELECT id FROM attempt')).toHaveLength(5);
+  expect(database.selectRows('SELECT id FROM attempt')).toHaveLength(5);
 });
 
 it('returns to an inventory without the trick after a confirmed deletion', async () => {
@@ -72,7 +72,7 @@ describe('merge', () => {
     expect((await findConfirmation(services)).message).toBe(
       'Move 3 attempts to Frontside 180 and delete FS 180? This rescores 3 attempts at difficulty 3.',
     );
-    expect(await database.selectRows('SELECT id FROM trick')).toHaveLength(2);
+    expect(database.selectRows('SELECT id FROM trick')).toHaveLength(2);
   });
 
   it('shows the merged trick afterwards', async () => {

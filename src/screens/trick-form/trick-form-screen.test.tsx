@@ -71,7 +71,7 @@ it.each([
   await pressButton('Save');
 
   expect(await screen.findByText('You already have a trick with this name')).toBeOnTheScreen();
-  expect(await database.selectRows('SELECT name FROM trick')).toEqual([{ name: storedName }]);
+  expect(database.selectRows('SELECT name FROM trick')).toEqual([{ name: storedName }]);
 });
 
 it('suggests the existing trick that a name means', async () => {

@@ -57,7 +57,7 @@ describe('Back up', () => {
     await pressButton('Back up');
     await findConfirmation(services);
 
-    expect(await database.selectRows('SELECT lastBackupAt FROM preferences')).toEqual([
+    expect(database.selectRows('SELECT lastBackupAt FROM preferences')).toEqual([
       { lastBackupAt: null },
     ]);
   });
@@ -103,7 +103,7 @@ describe('Restore backup', () => {
     await pressButton(buttonName);
     await screen.findByText('Last backup');
 
-    expect(await database.selectRows('SELECT name FROM spot')).toEqual(expectedSpots);
+    expect(database.selectRows('SELECT name FROM spot')).toEqual(expectedSpots);
   });
 
   it("announces none of the backup's milestones", async () => {

@@ -53,7 +53,7 @@ it('imports nothing on Cancel', async () => {
 
   await pressButton('Cancel');
 
-  expect(await database.selectRows('SELECT * FROM spot')).toEqual([]);
+  expect(database.selectRows('SELECT * FROM spot')).toEqual([]);
 });
 
 it('gives the clean file a land rate of 80% and a score of 23.4, Park Regular', async () => {
@@ -82,7 +82,7 @@ it.each([
   await selectChip(chipName);
   await confirmImport();
 
-  expect(await database.selectRows('SELECT date FROM session')).toEqual(expectedSessions);
+  expect(database.selectRows('SELECT date FROM session')).toEqual(expectedSessions);
 });
 
 it('lists each invalid row with its number, column and reason', async () => {
@@ -99,7 +99,7 @@ it('imports the rest of a file with invalid rows', async () => {
 
   await confirmImport();
 
-  expect(await database.selectRows('SELECT quality FROM attempt')).toEqual([{ quality: 8 }]);
+  expect(database.selectRows('SELECT quality FROM attempt')).toEqual([{ quality: 8 }]);
 });
 
 it('lists the skipped sessions of a file that was imported before', async () => {
