@@ -11,7 +11,7 @@ import { Touchable } from './touchable';
 /** Above this font scale the detail goes below the title, which needs the row's full width. */
 const MAX_INLINE_DETAIL_FONT_SCALE = 1.3;
 
-type ListRowProps = {
+export type ListRowProps = {
   title: string;
   subtitle?: string;
   /** Secondary text at the trailing edge. */

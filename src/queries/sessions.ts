@@ -11,12 +11,15 @@ import {
 } from '../database/session-review';
 import { deleteSession, listSessionSummaries, type SessionSummary } from '../database/sessions';
 import type { AttemptStats } from '../domain/model';
+import type { DateRange } from '../domain/season';
 import type { SessionFormValues } from '../domain/session-form';
 import { type Mutation, useDatabaseMutation } from './use-database-mutation';
 import { type Query, useDatabaseQuery } from './use-database-query';
 
-export function useSessionSummaries(limit: number): Query<SessionSummary[]> {
-  return useDatabaseQuery(['sessions', limit], (reader) => listSessionSummaries(reader, limit));
+export function useSessionSummaries(limit: number, range?: DateRange): Query<SessionSummary[]> {
+  return useDatabaseQuery(['sessions', limit, range], (reader) =>
+    listSessionSummaries(reader, limit, range),
+  );
 }
 
 export function useSessionFormData(target: SessionFormTarget): Query<SessionFormData | null> {

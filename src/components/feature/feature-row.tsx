@@ -2,22 +2,18 @@ import type { ReactNode } from 'react';
 
 import { formatTypeAndRisk } from '../../domain/labels';
 import type { FeatureProperties } from '../../domain/model';
-import { ListRow } from '../list-row';
+import { ListRow, type ListRowProps } from '../list-row';
 import { FeatureIcon } from './feature-icon';
 
-export function FeatureRow({
-  feature,
-  onPress,
-}: {
-  feature: FeatureProperties;
-  onPress?: () => void;
-}): ReactNode {
+type FeatureRowProps = { feature: FeatureProperties } & Pick<ListRowProps, 'trailing' | 'onPress'>;
+
+export function FeatureRow({ feature, ...rowProps }: FeatureRowProps): ReactNode {
   return (
     <ListRow
+      {...rowProps}
       title={feature.name}
       subtitle={formatTypeAndRisk(feature)}
       leading={<FeatureIcon type={feature.type} risk={feature.risk} />}
-      onPress={onPress}
     />
   );
 }

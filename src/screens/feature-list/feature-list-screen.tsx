@@ -1,64 +1,77 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/button';
-import { Divider } from '../../components/divider';
 import { FeatureRow } from '../../components/feature/feature-row';
 import { Column, Row } from '../../components/flex';
+import { type ItemSection, ListContent } from '../../components/list-content';
 import { QueryContent } from '../../components/query-content';
-import { Section } from '../../components/section';
-import { VirtualList } from '../../components/virtual-list';
 import type { SpotFeature } from '../../database/features';
+import { getLocalDate } from '../../domain/dates';
 import { useRestoreFeature, useSpotFeatures } from '../../queries/features';
-import { SPACING } from '../../theme/dimensions';
+import { usePreferences } from '../../queries/preferences';
+import { groupBySeason } from '../season-selector/group-by-season';
 import { NoFeaturesState } from './no-features-state';
 
-/** A section title or a feature. */
-type ListItem = string | SpotFeature;
-
-function createListItems(features: SpotFeature[]): ListItem[] {
-  const mapFeatures = features.filter((feature) => feature.retiredAt === null);
-  const sections = [
-    { title: 'Still to ride', members: mapFeatures.filter((feature) => !feature.isRidden) },
-    { title: 'Ridden', members: mapFeatures.filter((feature) => feature.isRidden) },
-    { title: 'Retired', members: features.filter((feature) => feature.retiredAt !== null) },
-  ];
-  return sections.flatMap(({ title, members }) =>
-    members.length === 0 ? [] : [title, ...members],
+/** One section for each season in which a feature was retired, latest retirement first. */
+function createRetiredSections(
+  features: SpotFeature[],
+  seasonStartMonth: number,
+): ItemSection<SpotFeature>[] {
+  const retiredFeatures = features
+    .flatMap((feature) =>
+      feature.retiredAt === null ? [] : { ...feature, retirementTime: new Date(feature.retiredAt) },
+    )
+    .sort((first, second) => second.retirementTime.getTime() - first.retirementTime.getTime());
+  const groups = groupBySeason(
+    retiredFeatures,
+    (feature) => getLocalDate(feature.retirementTime),
+    seasonStartMonth,
   );
+  return groups.map(({ seasonLabel, items }) => ({ title: `Retired in ${seasonLabel}`, items }));
+}
+
+function createSections(
+  features: SpotFeature[],
+  seasonStartMonth: number,
+): ItemSection<SpotFeature>[] {
+  const mapFeatures = features.filter((feature) => feature.retiredAt === null);
+  return [
+    { title: 'Still to ride', items: mapFeatures.filter((feature) => !feature.isRidden) },
+    { title: 'Ridden', items: mapFeatures.filter((feature) => feature.isRidden) },
+    ...createRetiredSections(features, seasonStartMonth),
+  ];
 }
 
 function FeatureListItem({ feature }: { feature: SpotFeature }): ReactNode {
   const restoreFeature = useRestoreFeature();
+
+  function openSheet(): void {
+    router.navigate(`/features/${feature.id}`);
+  }
+
+  if (feature.retiredAt === null) return <FeatureRow feature={feature} onPress={openSheet} />;
   return (
     <Row gap="sm">
       <Column grow>
-        <FeatureRow feature={feature} onPress={() => router.navigate(`/features/${feature.id}`)} />
+        <FeatureRow feature={feature} trailing={null} onPress={openSheet} />
       </Column>
-      {feature.retiredAt !== null && (
-        <Button
-          label="Bring back"
-          accessibilityHint={feature.name}
-          variant="tonal"
-          size="compact"
-          onPress={() => restoreFeature.mutate(feature.id)}
-        />
-      )}
+      <Button
+        label="Bring back"
+        accessibilityHint={feature.name}
+        variant="plain"
+        size="compact"
+        style={styles.restoreButton}
+        onPress={() => restoreFeature.mutate(feature.id)}
+      />
     </Row>
-  );
-}
-
-function renderListItem({ item }: { item: ListItem }): ReactElement {
-  if (typeof item !== 'string') return <FeatureListItem feature={item} />;
-  return (
-    <Column style={{ paddingTop: SPACING.lg, paddingBottom: SPACING.sm }}>
-      <Section title={item} />
-    </Column>
   );
 }
 
 export function FeatureListScreen(): ReactNode {
   const { spotId } = useLocalSearchParams<{ spotId: string }>();
+  const { seasonStartMonth } = usePreferences();
   return (
     <>
       <Stack.Screen options={{ title: 'Features' }} />
@@ -67,12 +80,10 @@ export function FeatureListScreen(): ReactNode {
           features.length === 0 ? (
             <NoFeaturesState spotId={spotId} />
           ) : (
-            <VirtualList
-              data={createListItems(features)}
-              keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-              renderItem={renderListItem}
-              ItemSeparatorComponent={Divider}
-              contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
+            <ListContent
+              sections={createSections(features, seasonStartMonth)}
+              getKey={(feature) => feature.id}
+              renderRow={(feature) => <FeatureListItem feature={feature} />}
             />
           )
         }
@@ -80,3 +91,7 @@ export function FeatureListScreen(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  restoreButton: { maxWidth: '40%', paddingHorizontal: 0 },
+});

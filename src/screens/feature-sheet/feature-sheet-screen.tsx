@@ -44,8 +44,8 @@ function FeatureSheet({ history }: { history: FeatureHistory }): ReactNode {
             <FeatureHistorySections history={history} />
           </>
         }
-        title="Tricks used"
-        items={history.tricks}
+        sections={[{ title: 'Tricks used', items: history.tricks }]}
+        getKey={(trick) => trick.id}
         renderRow={(trick) => <ListRow title={trick.name} detail={formatLandingCount(trick)} />}
       />
       <FeatureActions feature={feature} />

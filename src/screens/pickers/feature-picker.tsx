@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Divider } from '../../components/divider';
 import { FeatureRow } from '../../components/feature/feature-row';
+import { ListContent } from '../../components/list-content';
 import { QueryContent } from '../../components/query-content';
-import { VirtualList } from '../../components/virtual-list';
 import type { Feature } from '../../domain/model';
 import { useSpotFeatures } from '../../queries/features';
-import { SPACING } from '../../theme/dimensions';
 import { NoFeaturesState } from '../feature-list/no-features-state';
 
 type FeaturePickerProps = {
@@ -35,12 +33,12 @@ export function FeaturePicker({
           return <NoFeaturesState spotId={spotId} onNavigate={onClose} />;
         }
         return (
-          <VirtualList
-            data={listedFeatures}
-            keyExtractor={(feature) => feature.id}
-            renderItem={({ item }) => <FeatureRow feature={item} onPress={() => onSelect(item)} />}
-            ItemSeparatorComponent={Divider}
-            contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
+          <ListContent
+            sections={[{ items: listedFeatures }]}
+            getKey={(feature) => feature.id}
+            renderRow={(feature) => (
+              <FeatureRow feature={feature} trailing={null} onPress={() => onSelect(feature)} />
+            )}
           />
         );
       }}

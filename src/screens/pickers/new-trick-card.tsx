@@ -43,5 +43,10 @@ export function NewTrickCard({ name: typedName, onCreate }: NewTrickCardProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  card: {
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
 });

@@ -1,26 +1,22 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Divider } from '../../components/divider';
-import { Column } from '../../components/flex';
+import { type ItemSection, ListContent } from '../../components/list-content';
 import { ListRow } from '../../components/list-row';
-import { Section } from '../../components/section';
-import { VirtualList } from '../../components/virtual-list';
+import { Text } from '../../components/text';
 import { createSynonymKey } from '../../domain/catalogue/catalogue';
 import type { TrickSelection } from '../../domain/model';
 import { createNameKey } from '../../domain/text';
 import type { TrickOption, TrickOptionSection } from '../../domain/trick-options';
 import { searchTricks } from '../../domain/trick-search';
-import { SPACING } from '../../theme/dimensions';
-
-/** A section title or a trick. */
-type ListItem = string | TrickOption;
 
 /** Search results have no section titles, because the keyboard leaves room for only a few rows. */
-function createListItems(sections: TrickOptionSection[], searchText: string): ListItem[] {
-  if (searchText === '') return sections.flatMap(({ title, options }) => [title, ...options]);
+function filterSections(
+  sections: TrickOptionSection[],
+  searchText: string,
+): ItemSection<TrickOption>[] {
+  if (searchText === '') return sections.map(({ title, options }) => ({ title, items: options }));
   const allOptions = sections.flatMap(({ options }) => options);
-  const matches = searchTricks(allOptions, searchText);
-  return matches.length > 0 ? matches : ['No match. Create it as your own trick.'];
+  return [{ items: searchTricks(allOptions, searchText) }];
 }
 
 function describeSearchResult(option: TrickOption, searchText: string): string {
@@ -43,19 +39,14 @@ export function TrickOptionList({
   searchText,
   onSelect,
 }: TrickOptionListProps): ReactNode {
-  function renderListItem({ item }: { item: ListItem }): ReactElement {
-    if (typeof item === 'string') {
-      return (
-        <Column style={{ paddingTop: SPACING.lg, paddingBottom: SPACING.sm }}>
-          <Section title={item} />
-        </Column>
-      );
-    }
-    const { id, name, difficulty } = item;
+  const visibleSections = filterSections(sections, searchText);
+
+  function renderOption(option: TrickOption): ReactNode {
+    const { id, name, difficulty } = option;
     return (
       <ListRow
         title={name}
-        subtitle={searchText === '' ? undefined : describeSearchResult(item, searchText)}
+        subtitle={searchText === '' ? undefined : describeSearchResult(option, searchText)}
         detail={`Difficulty ${difficulty}`}
         trailing={null}
         onPress={() => onSelect({ id, name, difficulty })}
@@ -64,15 +55,17 @@ export function TrickOptionList({
   }
 
   return (
-    <VirtualList
+    <ListContent
       // A new key resets the scroll offset, so that the best match is visible.
       key={searchText}
-      data={createListItems(sections, searchText)}
-      keyExtractor={(item) => (typeof item === 'string' ? `title:${item}` : `trick:${item.name}`)}
-      renderItem={renderListItem}
-      ItemSeparatorComponent={Divider}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      header={
+        visibleSections.every(({ items }) => items.length === 0) && (
+          <Text color="secondaryText">No match. Create it as your own trick.</Text>
+        )
+      }
+      sections={visibleSections}
+      getKey={(option) => option.name}
+      renderRow={renderOption}
     />
   );
 }

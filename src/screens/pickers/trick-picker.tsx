@@ -6,7 +6,6 @@ import type { TrickSelection } from '../../domain/model';
 import { createNameKey } from '../../domain/text';
 import { listTrickOptionSections } from '../../domain/trick-options';
 import { useTrickOptionsData } from '../../queries/tricks';
-import { SPACING } from '../../theme/dimensions';
 import { TrickSearchField } from '../tricks/trick-search-field';
 import { NewTrickCard } from './new-trick-card';
 import { TrickOptionList } from './trick-option-list';
@@ -32,7 +31,7 @@ export function TrickPicker({
 }: TrickPickerProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   return (
-    <Column grow gap="xs" style={{ paddingHorizontal: SPACING.lg }}>
+    <Column grow>
       <TrickSearchField
         placeholder="Search or name a trick"
         value={searchText}

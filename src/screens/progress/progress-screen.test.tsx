@@ -104,6 +104,19 @@ describe('timeline', () => {
 
     expect(await screen.findByText('Icy landings')).toBeOnTheScreen();
   });
+
+  it('leads to only the sessions of the selected season', async () => {
+    await insertSession(database, { date: '2025-09-30', notes: 'Note: before' });
+    await insertSession(database, { date: '2025-10-01', notes: 'Note: within' });
+    await insertSession(database, { date: '2026-10-01', notes: 'Note: after' });
+    await renderApp(database, '/progress');
+    await pressButton('Previous season');
+    await screen.findByText('Milestones in 2025–26');
+
+    await pressButton('1 session');
+
+    expect(await screen.findByText(/^Note:/)).toHaveTextContent('Note: within');
+  });
 });
 
 describe('milestones', () => {

@@ -52,7 +52,10 @@ export function TimelineCard({
         <Text role="heading" variant="headline">
           Session marks
         </Text>
-        <LinkButton label={formatCount(sessions.length, 'session')} href="/sessions" />
+        <LinkButton
+          label={formatCount(sessions.length, 'session')}
+          href={`/sessions?startYear=${season.startYear}`}
+        />
       </Row>
       <Chart
         option={createTimelineOption(season, sessions, colors)}

@@ -5,6 +5,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/button';
+import { Column } from '../../components/flex';
 import { FormFooter } from '../../components/form/form-footer';
 import { FormScrollView } from '../../components/form/form-scroll-view';
 import { QueryContent } from '../../components/query-content';
@@ -81,13 +82,13 @@ export function SessionForm({ data }: { data: SessionFormData }): ReactNode {
               renderScrollComponent={FormScrollView}
               contentContainerStyle={styles.list}
               ListHeaderComponent={
-                <>
+                <Column gap="lg">
                   <SessionDraftList
                     drafts={storedDate ? [] : data.drafts.filter(({ id }) => id !== values.id)}
                     navigate={router.replace}
                   />
                   <SessionFields form={form} spots={data.spots} />
-                </>
+                </Column>
               }
               renderItem={({ item: row, index }) => (
                 <AttemptCard

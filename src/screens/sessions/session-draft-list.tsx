@@ -1,6 +1,5 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
@@ -10,7 +9,6 @@ import { useConfirmDeletion } from '../../components/use-confirm-deletion';
 import type { SessionDraftSummary } from '../../database/session-drafts';
 import { formatDeletionQuestion } from '../../domain/labels';
 import { useDeleteSessionDraft } from '../../queries/session-drafts';
-import { SPACING } from '../../theme/dimensions';
 import { useColors } from '../../theme/use-colors';
 import { formatDraftSummary, getDraftHref } from './session-draft';
 
@@ -30,7 +28,7 @@ export function SessionDraftList({ drafts, navigate }: SessionDraftListProps): R
   return drafts.map((draft) => {
     const summary = formatDraftSummary(draft);
     return (
-      <Card key={draft.id} gap="md" style={[styles.card, { borderColor: colors.accent }]}>
+      <Card key={draft.id} gap="md" style={{ borderWidth: 2, borderColor: colors.accent }}>
         <Column>
           <Text variant="headline">Unsaved session</Text>
           <Text variant="caption" color="secondaryText">
@@ -57,7 +55,3 @@ export function SessionDraftList({ drafts, navigate }: SessionDraftListProps): R
     );
   });
 }
-
-const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.md, borderWidth: 2 },
-});

@@ -34,6 +34,22 @@ it('lists the sessions by date, newest first', async () => {
   ]);
 });
 
+it('puts a heading above the sessions of each season', async () => {
+  const database = await createTestDatabase();
+  await insertSession(database, { date: '2026-09-30' });
+  await insertSession(database, { date: '2026-10-01' });
+
+  await renderApp(database, '/sessions');
+
+  const texts = await screen.findAllByText(/^Season|2026$/);
+  expect(texts.map((text) => text.props.children)).toEqual([
+    'Season 2026–27',
+    '1 Oct 2026',
+    'Season 2025–26',
+    '30 Sep 2026',
+  ]);
+});
+
 it('shows an edit after it is saved', async () => {
   await renderOneSession();
 

@@ -1,17 +1,21 @@
-import { router, Stack } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { ActionBar } from '../../components/action-bar';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
+import { type ItemSection, ListContent } from '../../components/list-content';
 import { QueryContent } from '../../components/query-content';
-import { VirtualList } from '../../components/virtual-list';
+import type { SessionSummary } from '../../database/sessions';
+import { createSeason } from '../../domain/season';
+import { usePreferences } from '../../queries/preferences';
 import { useSessionDrafts } from '../../queries/session-drafts';
 import { useSessionSummaries } from '../../queries/sessions';
-import { SPACING } from '../../theme/dimensions';
-import { SessionCard } from './session-card';
+import { groupBySeason } from '../season-selector/group-by-season';
 import { SessionDraftList } from './session-draft-list';
+import { SessionRow } from './session-row';
 
 const PAGE_SIZE = 50;
 
@@ -20,10 +24,22 @@ const NEW_SESSION_ACTION = {
   onPress: () => router.navigate('/session-form'),
 };
 
+function createSections(
+  sessions: SessionSummary[],
+  seasonStartMonth: number,
+): ItemSection<SessionSummary>[] {
+  const groups = groupBySeason(sessions, (session) => session.date, seasonStartMonth);
+  return groups.map(({ seasonLabel, items }) => ({ title: `Season ${seasonLabel}`, items }));
+}
+
+/** A `startYear` parameter limits the list to that season. */
 export function SessionsScreen(): ReactNode {
+  const { startYear } = useLocalSearchParams<{ startYear?: string }>();
+  const { seasonStartMonth } = usePreferences();
+  const season = startYear ? createSeason(Number(startYear), seasonStartMonth) : undefined;
   const [limit, setLimit] = useState(PAGE_SIZE);
   const draftsQuery = useSessionDrafts();
-  const sessionsQuery = useSessionSummaries(limit);
+  const sessionsQuery = useSessionSummaries(limit, season);
   return (
     <>
       <Stack.Screen options={{ title: 'Sessions' }} />
@@ -34,24 +50,25 @@ export function SessionsScreen(): ReactNode {
               sessions.length === 0 && drafts.length === 0 ? (
                 <EmptyState
                   icon={CalendarDays}
-                  title="No sessions yet"
+                  title={season ? `No sessions in ${season.label}` : 'No sessions yet'}
                   message="Every day you log shows up here, ready to edit."
                   action={NEW_SESSION_ACTION}
                 />
               ) : (
                 <>
-                  <VirtualList
-                    data={sessions}
-                    keyExtractor={(session) => session.id}
-                    renderItem={({ item }) => <SessionCard session={item} />}
-                    ListHeaderComponent={
-                      <SessionDraftList drafts={drafts} navigate={router.navigate} />
+                  <ListContent
+                    header={
+                      drafts.length > 0 && (
+                        <SessionDraftList drafts={drafts} navigate={router.navigate} />
+                      )
                     }
+                    sections={createSections(sessions, seasonStartMonth)}
+                    getKey={(session) => session.id}
+                    renderRow={(session) => <SessionRow session={session} />}
                     onEndReached={() => setLimit(sessions.length + PAGE_SIZE)}
-                    contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
                   />
                   <ActionBar>
-                    <Button {...NEW_SESSION_ACTION} grow />
+                    <Button {...NEW_SESSION_ACTION} icon={Plus} grow />
                   </ActionBar>
                 </>
               )

@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { Divider } from '../../components/divider';
 import { Column } from '../../components/flex';
+import { ListContent } from '../../components/list-content';
 import { ListRow } from '../../components/list-row';
 import { QueryContent } from '../../components/query-content';
 import { Text } from '../../components/text';
-import { VirtualList } from '../../components/virtual-list';
 import type { Trick } from '../../domain/model';
 import { listSynonymousTricks, searchTricks } from '../../domain/trick-search';
 import { useTricks } from '../../queries/tricks';
@@ -18,8 +17,8 @@ type MergePickerProps = { source: Trick; onSelect: (destination: Trick) => void 
 export function MergePicker({ source, onSelect }: MergePickerProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   return (
-    <Column grow gap="sm" style={{ paddingHorizontal: SPACING.lg }}>
-      <Text variant="caption" color="secondaryText">
+    <Column grow gap="xs">
+      <Text variant="caption" color="secondaryText" style={{ paddingHorizontal: SPACING.lg }}>
         {`Pick the trick to keep. It gets every attempt of ${source.name}.`}
       </Text>
       <TrickSearchField value={searchText} onChangeText={setSearchText} />
@@ -28,27 +27,26 @@ export function MergePicker({ source, onSelect }: MergePickerProps): ReactNode {
           const otherTricks = tricks.filter((trick) => trick.id !== source.id);
           const synonyms = listSynonymousTricks(otherTricks, source.name);
           const matches = searchTricks([...new Set([...synonyms, ...otherTricks])], searchText);
-          if (matches.length === 0) {
-            return (
-              <Text color="secondaryText">No other trick found. To change the name, use Edit.</Text>
-            );
-          }
           return (
-            <VirtualList
-              data={matches}
-              keyExtractor={(trick) => trick.id}
-              renderItem={({ item }) => (
+            <ListContent
+              header={
+                matches.length === 0 && (
+                  <Text color="secondaryText">
+                    No other trick found. To change the name, use Edit.
+                  </Text>
+                )
+              }
+              sections={[{ items: matches }]}
+              getKey={(trick) => trick.id}
+              renderRow={(trick) => (
                 <ListRow
-                  title={item.name}
-                  subtitle={synonyms.includes(item) ? 'Looks like the same trick' : undefined}
-                  detail={`Difficulty ${item.difficulty}`}
+                  title={trick.name}
+                  subtitle={synonyms.includes(trick) ? 'Looks like the same trick' : undefined}
+                  detail={`Difficulty ${trick.difficulty}`}
                   trailing={null}
-                  onPress={() => onSelect(item)}
+                  onPress={() => onSelect(trick)}
                 />
               )}
-              ItemSeparatorComponent={Divider}
-              keyboardShouldPersistTaps="handled"
-              keyboardDismissMode="on-drag"
             />
           );
         }}

@@ -25,8 +25,8 @@ export function TrickDetailsScreen(): ReactNode {
                     <TrickHistorySections details={details} />
                   </>
                 }
-                title="Land rate by feature"
-                items={details.features}
+                sections={[{ title: 'Land rate by feature', items: details.features }]}
+                getKey={(feature) => feature.id}
                 renderRow={(feature) => <FeatureLandRateRow feature={feature} />}
               />
               <TrickActions trick={details.trick} />

@@ -1,7 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { TextInput } from '../../components/form/text-input';
+import { SPACING } from '../../theme/dimensions';
 
 type TrickSearchFieldProps = {
   value: string;
@@ -14,14 +16,16 @@ export function TrickSearchField({
   ...inputProps
 }: TrickSearchFieldProps): ReactNode {
   return (
-    <TextInput
-      {...inputProps}
-      label="Search tricks"
-      placeholder={placeholder}
-      icon={Search}
-      autoCorrect={false}
-      clearButtonMode="always"
-      returnKeyType="search"
-    />
+    <View style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs }}>
+      <TextInput
+        {...inputProps}
+        label="Search tricks"
+        placeholder={placeholder}
+        icon={Search}
+        autoCorrect={false}
+        clearButtonMode="always"
+        returnKeyType="search"
+      />
+    </View>
   );
 }

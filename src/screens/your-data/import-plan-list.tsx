@@ -1,25 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { Card } from '../../components/card';
-import { Column } from '../../components/flex';
+import { ListContent } from '../../components/list-content';
 import { ListRow } from '../../components/list-row';
-import { Section } from '../../components/section';
-import { VirtualList } from '../../components/virtual-list';
 import { formatDate } from '../../domain/dates';
 import { formatCount } from '../../domain/text';
 import type { ImportPlan } from '../../formats/csv/plan-import';
-import { SPACING } from '../../theme/dimensions';
 import { ImportSummary } from './import-summary';
 
 type Entry = ImportPlan['issues' | 'skippedSessions'][number];
-
-/** A string is the title of a section. */
-type Item = string | Entry;
-
-function listSectionItems(title: string, entries: Entry[]): Item[] {
-  return entries.length === 0 ? [] : [title, ...entries];
-}
 
 function describeEntry(entry: Entry): { title: string; subtitle: string } {
   if ('reason' in entry) {
@@ -35,18 +23,6 @@ function describeEntry(entry: Entry): { title: string; subtitle: string } {
   };
 }
 
-function renderItem({ item }: { item: Item }): ReactElement {
-  return typeof item === 'string' ? (
-    <View style={styles.title}>
-      <Section title={item} />
-    </View>
-  ) : (
-    <Card isList style={styles.entry}>
-      <ListRow {...describeEntry(item)} />
-    </Card>
-  );
-}
-
 /** Virtualized, because every row of a file can have a problem. */
 export function ImportPlanList({
   plan,
@@ -58,25 +34,18 @@ export function ImportPlanList({
   const { issues, skippedSessions } = plan;
   const skippedTitle = `${formatCount(skippedSessions.length, 'session')} skipped: already in your logbook`;
   return (
-    <VirtualList
-      data={[
-        ...listSectionItems(formatCount(issues.length, 'problem'), issues),
-        ...listSectionItems(skippedTitle, skippedSessions),
-      ]}
-      renderItem={renderItem}
-      ListHeaderComponent={
-        <Column gap="lg">
+    <ListContent<Entry>
+      header={
+        <>
           {header}
           <ImportSummary plan={plan} />
-        </Column>
+        </>
       }
-      contentContainerStyle={styles.content}
+      sections={[
+        { title: formatCount(issues.length, 'problem'), items: issues },
+        { title: skippedTitle, items: skippedSessions },
+      ]}
+      renderRow={(entry) => <ListRow {...describeEntry(entry)} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  title: { marginTop: SPACING.lg },
-  entry: { marginTop: SPACING.sm },
-});

@@ -1,17 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Divider } from '../../components/divider';
 import { FeatureRow } from '../../components/feature/feature-row';
-import { Column } from '../../components/flex';
-import { Section } from '../../components/section';
-import { VirtualList } from '../../components/virtual-list';
+import { ListContent } from '../../components/list-content';
 import { SAVE_ERROR_MESSAGE } from '../../domain/labels';
 import type { SpotLayout } from '../../domain/logbook';
 import { formatCount } from '../../domain/text';
 import { useImportSpot } from '../../queries/files';
 import { useServices } from '../../services/services-context';
-import { SPACING } from '../../theme/dimensions';
 import { PreviewFooter, PreviewHeading } from './preview-layout';
 import type { PreviewProps } from './use-file-preview';
 import { useFileTask } from './use-file-task';
@@ -36,17 +32,15 @@ export function SpotPreview({
 
   return (
     <>
-      <VirtualList
-        data={layout.features}
-        renderItem={({ item }) => <FeatureRow feature={item} />}
-        ItemSeparatorComponent={Divider}
-        ListHeaderComponent={
-          <Column gap="lg">
-            <PreviewHeading title={`Import ${layout.name}?`} fileName={fileName} />
-            <Section title={`A new spot with ${formatCount(layout.features.length, 'feature')}`} />
-          </Column>
-        }
-        contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }}
+      <ListContent
+        header={<PreviewHeading title={`Import ${layout.name}?`} fileName={fileName} />}
+        sections={[
+          {
+            title: `A new spot with ${formatCount(layout.features.length, 'feature')}`,
+            items: layout.features,
+          },
+        ]}
+        renderRow={(feature) => <FeatureRow feature={feature} />}
       />
       <PreviewFooter
         task={task}

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../components/badge';
-import { Card } from '../../components/card';
 import { Row } from '../../components/flex';
 import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
@@ -16,7 +15,7 @@ import { formatDeletionQuestion, formatLandingCount } from '../../domain/labels'
 import { useDeleteSession } from '../../queries/sessions';
 import { SPACING } from '../../theme/dimensions';
 
-export function SessionCard({ session }: { session: SessionSummary }): ReactNode {
+export function SessionRow({ session }: { session: SessionSummary }): ReactNode {
   const confirmDeletion = useConfirmDeletion();
   const deleteSession = useDeleteSession();
   const date = formatDate(session.date);
@@ -29,7 +28,7 @@ export function SessionCard({ session }: { session: SessionSummary }): ReactNode
   }
 
   return (
-    <Card isList style={styles.card}>
+    <Row style={styles.row}>
       <Touchable
         accessibilityLabel={`${date}, ${summary}, mark ${session.mark}`}
         onPress={() => router.navigate(`/session-form?sessionId=${session.id}`)}
@@ -55,16 +54,11 @@ export function SessionCard({ session }: { session: SessionSummary }): ReactNode
         color="secondaryText"
         onPress={confirmSessionDeletion}
       />
-    </Card>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: SPACING.sm,
-    paddingRight: SPACING.xs,
-  },
+  row: { marginRight: -SPACING.md },
   summary: { flex: 1, gap: 2, paddingVertical: SPACING.md },
 });
