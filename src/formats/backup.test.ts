@@ -49,6 +49,8 @@ it.each([
   ['attempts.1.quality', 11, 'attempt 2 has no valid quality'],
   ['milestoneRecords.0.key', 'unknown', 'milestone 1 has no valid key'],
   ['sessionDrafts.0.attempts.0.trick', {}, 'draft attempt 1 has no valid trick'],
+  ['sessionDrafts.0.attempts.0.trick.id', undefined, 'draft attempt 1 has no valid trick'],
+  ['sessionDrafts.0.attempts.0.trick.name', 360, 'draft attempt 1 has no valid trick'],
 ])('rejects %s with the value %j', async (path, value, expectedMessage) => {
   await expect(parseBackup(replaceValue(path, value))).rejects.toThrow(expectedMessage);
 });

@@ -7,7 +7,7 @@ import type { AttemptRow, SessionFormValues } from '../domain/session-form';
 import { checkBackupConsistency } from './backup-consistency';
 import { BACKUP_FILE } from './file-kinds';
 import { parseJsonFile, serializeJsonFile } from './json-file';
-import { parseRecord, parseRecords } from './record-checks';
+import { isRecord, parseRecord, parseRecords } from './record-checks';
 import { createLayoutFeatureChecks } from './spot-file';
 import {
   allowNull,
@@ -17,6 +17,11 @@ import {
   isId,
   isTimestamp,
 } from './value-checks';
+
+function isTrickSelection(value: unknown): boolean {
+  if (!isRecord(value)) return false;
+  return (value.id === null || isId(value.id)) && trickSchema.isValidSync(value, { strict: true });
+}
 
 /** A draft is unfinished input: it may have long notes, and rows without a trick or a feature. */
 async function parseSessionDrafts(
@@ -35,7 +40,7 @@ async function parseSessionDrafts(
   for (const draft of drafts) {
     await parseRecords<AttemptRow>(draft.attempts, 'draft attempt', {
       id: isId,
-      trick: allowNull((value) => trickSchema.isValidSync(value)),
+      trick: allowNull(isTrickSelection),
       featureId: allowNull(isId),
       landed: isBoolean,
       quality: allowNull(isMark),
