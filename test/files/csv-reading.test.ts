@@ -29,6 +29,9 @@ it.each([
   ['a title that contains a column name', `Notes, 2026; all\n\n${CLEAN_TEXT}`],
   ['an upper-case header', CLEAN_TEXT.replace(CLEAN_HEADER, CLEAN_HEADER.toUpperCase())],
   ['a repeated header', CLEAN_TEXT.replace('2027-01-02', `${CLEAN_HEADER}\n2027-01-02`)],
+  ['a title that is a date', `2027-01-07,North Park\n${CLEAN_TEXT}`],
+  ['a space before quoted cells', CLEAN_TEXT.replace(/,(Indy|yes)/g, ', "$1"')],
+  ['a line break in a name', CLEAN_TEXT.replace('North Park', '"North\nPark"')],
   ['an extra column', CLEAN_TEXT.replace(/^(?=.)/gm, 'weather,')],
   ['a row that fills only an extra column', `${CLEAN_TEXT.replace(/^(?=.)/gm, 'lap,')}6,,`],
   ['no trailing empty cell', CLEAN_TEXT.replace('no,\n', 'no\n')],
@@ -66,6 +69,8 @@ it('lists the invalid rows and plans the rest', async () => {
 it.each([
   ['date', '', 'Fill in this cell.'],
   ['date', '2027-01-09', '9 Jan 2027 is in the future.'],
+  ['date', '0226-12-20', 'The year 0226 is too long ago.'],
+  ['date', '30.12.1899', 'The year 1899 is too long ago.'],
   ['trick', '', 'Fill in this cell.'],
   ['landed', '', 'Fill in this cell.'],
   ['session_number', '0', 'Use a whole number of 1 or more.'],

@@ -18,6 +18,15 @@ export type Name = { text: string; key: string };
 const LANDED_KEYWORDS = ['yes', 'y', 'true', 'landed'];
 const MISSED_KEYWORDS = ['no', 'n', 'false', 'missed'];
 
+/** An earlier date has a mistyped year, or is a spreadsheet's date for 0: 1899-12-30. */
+const MINIMUM_DATE = '1970-01-01';
+
+/** Also removes quotation marks that follow a space, as in `1, "Indy"`, which Papa Parse keeps. */
+export function trimCell(cell: string): string {
+  const text = cell.trim();
+  return text === cell ? text : cell.replace(/^\s+"([^"]*)"\s*$/, '$1').trim();
+}
+
 /** A spreadsheet may write 7 as "7.0" or "7,0". */
 function parseNumber(text: string): number {
   return Number(text.replace(',', '.'));
@@ -35,7 +44,7 @@ export function parseTextCell(text: string, schema: Schema): CellResult<string> 
 }
 
 export function parseNameCell(text: string, schema: Schema): CellResult<Name> {
-  const result = parseTextCell(text, schema);
+  const result = parseTextCell(text.replace(/\s*\n\s*/g, ' '), schema);
   return 'value' in result ? { value: createName(result.value) } : result;
 }
 
@@ -64,18 +73,21 @@ export function parseFeatureTypeCell(text: string): CellResult<FeatureType> {
   return { reason: `Use one of ${Object.values(FEATURE_TYPE_LABELS).join(', ')}.` };
 }
 
+function explainInvalidDate(text: string, order: DateOrder): string {
+  const isDayFirst = order === 'dayFirst';
+  return parseCsvDate(text, isDayFirst ? 'monthFirst' : 'dayFirst')
+    ? `Other dates in this file have the ${isDayFirst ? 'day' : 'month'} first.`
+    : 'Use a real date, written like 2026-12-31.';
+}
+
 export function parseDateCell(
   text: string,
   order: DateOrder,
   maximumDate: IsoDate,
 ): CellResult<IsoDate> {
   const value = parseCsvDate(text, order);
-  if (value) {
-    return value <= maximumDate ? { value } : { reason: `${formatDate(value)} is in the future.` };
-  }
-  const isDayFirst = order === 'dayFirst';
-  if (parseCsvDate(text, isDayFirst ? 'monthFirst' : 'dayFirst')) {
-    return { reason: `Other dates in this file have the ${isDayFirst ? 'day' : 'month'} first.` };
-  }
-  return { reason: 'Use a real date, written like 2026-12-31.' };
+  if (!value) return { reason: explainInvalidDate(text, order) };
+  if (value > maximumDate) return { reason: `${formatDate(value)} is in the future.` };
+  if (value < MINIMUM_DATE) return { reason: `The year ${value.slice(0, 4)} is too long ago.` };
+  return { value };
 }

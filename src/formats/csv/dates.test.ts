@@ -16,6 +16,8 @@ it.each([
   '2027-01-31 00:00:00',
   '2027-01-31T23:30:00-08:00',
   '31/01/2027 4:30 PM',
+  '31/01/2027 4:30 PM PST',
+  'Sun Jan 31 2027 10:00:00 GMT+0100',
 ])('reads %s as 31 January 2027', (text) => {
   expect(parseCsvDate(text, 'dayFirst')).toBe('2027-01-31');
 });

@@ -12,7 +12,7 @@ export type AmbiguousDate = Record<DateOrder, IsoDate> & { text: string };
 type DateParts = [year?: string, month?: string, day?: string];
 
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[\s,.]+/;
-const TIME_SUFFIX = /(t|,?\s+)\d{1,2}:\d\d[\d:.]*\s*([ap]m|z|utc|[+-][\d:]+)?$/;
+const TIME_SUFFIX = /(t|,?\s+)\d{1,2}:\d\d[\d:.]*(\s*[ap]m)?(\s*[a-z]{1,4})?(\s*[+-][\d:]+)?$/;
 const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th)/;
 
 function splitDate(text: string, order: DateOrder): DateParts {

@@ -3,12 +3,14 @@ import { parse, type ParseResult } from 'papaparse';
 import { InvalidFileError } from '../../domain/errors';
 import { createKeyword, CSV_COLUMNS, type CsvColumn, REQUIRED_COLUMNS } from './columns';
 
+/** The column of each title; undefined for a title that the import does not read. */
+export type HeaderColumns = (CsvColumn | undefined)[];
+
 export type CsvHeader = {
   delimiter: string;
   rowIndex: number;
   titles: string[];
-  /** The column of each title; undefined for a title that the import does not read. */
-  columns: (CsvColumn | undefined)[];
+  columns: HeaderColumns;
 };
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -23,30 +25,38 @@ export function splitRows(text: string, delimiter: string): ParseResult<string[]
   return parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter, newline: '\n' });
 }
 
+export function parseTitles(titles: string[]): HeaderColumns {
+  return titles.map((title) => COLUMNS_BY_KEYWORD.get(createKeyword(title)));
+}
+
+export function listMissingColumns(columns: HeaderColumns): CsvColumn[] {
+  return REQUIRED_COLUMNS.filter((column) => !columns.includes(column));
+}
+
 /**
- * The row, and the delimiter, that give the most distinct column names. Papa Parse's own detection
- * compares field counts, which a title row or decimal commas mislead.
+ * The first row, with its delimiter, that names the most required columns. Papa Parse's own
+ * detection compares field counts, which a title row or decimal commas mislead.
  */
-export function findCsvHeader(text: string): CsvHeader | null {
-  let header: CsvHeader | null = null;
-  let maxColumnCount = 0;
-  for (const delimiter of DELIMITERS) {
-    const rows = splitRows(text.slice(0, SEARCH_LENGTH), delimiter).data;
-    for (const [rowIndex, titles] of rows.entries()) {
-      const columns = titles.map((title) => COLUMNS_BY_KEYWORD.get(createKeyword(title)));
-      const columnCount = new Set(columns.filter(Boolean)).size;
-      if (columnCount > maxColumnCount) {
-        header = { delimiter, rowIndex, titles, columns };
-        maxColumnCount = columnCount;
-      }
-    }
-  }
+export function findCsvHeader(text: string): CsvHeader | undefined {
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    splitRows(text.slice(0, SEARCH_LENGTH), delimiter).data.map((titles, rowIndex) => {
+      const columns = parseTitles(titles);
+      const missingCount = listMissingColumns(columns).length;
+      return { delimiter, rowIndex, titles, columns, missingCount };
+    }),
+  );
+  const [header] = candidates
+    .filter(({ missingCount }) => missingCount < REQUIRED_COLUMNS.length)
+    .sort(
+      (first, second) =>
+        first.missingCount - second.missingCount || first.rowIndex - second.rowIndex,
+    );
   return header;
 }
 
 export function getValidCsvHeader(text: string): CsvHeader {
   const header = findCsvHeader(text);
-  const missingColumns = REQUIRED_COLUMNS.filter((column) => !header?.columns.includes(column));
+  const missingColumns = listMissingColumns(header?.columns ?? []);
   if (!header || missingColumns.length > 0) {
     throw new InvalidFileError(
       `This file has no column named "${missingColumns.join('" or "')}". Its header row needs date, trick and landed, separated by commas, semicolons or tabs.`,

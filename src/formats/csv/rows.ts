@@ -58,14 +58,14 @@ function createRowParser(
   maximumDate: IsoDate,
   issues: RowIssue[],
 ): (row: TextRow) => CsvRow | null {
-  function createReader<Value>(
+  function createCellReader<Value>(
     column: CsvColumn,
     parseText: (text: string) => CellResult<Value>,
   ): (row: TextRow, options?: { isRequired: boolean }) => Value | null {
     const index = columns.indexOf(column);
     const parseCell = memoize(parseText);
     return ({ rowNumber, cells }, options) => {
-      const text = cells[index]?.trim();
+      const text = cells[index];
       if (!text && !options?.isRequired) return null;
       const result = text ? parseCell(text) : { reason: 'Fill in this cell.' };
       if ('value' in result) return result.value;
@@ -74,21 +74,23 @@ function createRowParser(
     };
   }
 
-  const readDate = createReader('date', (text) => parseDateCell(text, dateOrder, maximumDate));
-  const readSpot = createReader('spot', (text) => parseNameCell(text, spotNameSchema));
-  const readSessionNumber = createReader('session_number', parsePositiveIntegerCell);
-  const readSessionMark = createReader('session_mark', (text) => parseScaleCell(text, MARKS));
-  const readNotes = createReader('notes', (text) => parseTextCell(text, notesSchema));
-  const readFeature = createReader('feature', (text) => parseNameCell(text, featureNameSchema));
-  const readFeatureType = createReader('feature_type', parseFeatureTypeCell);
-  const readTrick = createReader('trick', (text) => parseNameCell(text, trickNameSchema));
-  const readDifficulty = createReader('difficulty', (text) => parseScaleCell(text, DIFFICULTIES));
-  const readLanded = createReader('landed', parseLandedCell);
-  const readQuality = createReader('quality', (text) => parseScaleCell(text, MARKS));
+  const readDate = createCellReader('date', (text) => parseDateCell(text, dateOrder, maximumDate));
+  const readSpot = createCellReader('spot', (text) => parseNameCell(text, spotNameSchema));
+  const readSessionNumber = createCellReader('session_number', parsePositiveIntegerCell);
+  const readSessionMark = createCellReader('session_mark', (text) => parseScaleCell(text, MARKS));
+  const readNotes = createCellReader('notes', (text) => parseTextCell(text, notesSchema));
+  const readFeature = createCellReader('feature', (text) => parseNameCell(text, featureNameSchema));
+  const readFeatureType = createCellReader('feature_type', parseFeatureTypeCell);
+  const readTrick = createCellReader('trick', (text) => parseNameCell(text, trickNameSchema));
+  const readDifficulty = createCellReader('difficulty', (text) =>
+    parseScaleCell(text, DIFFICULTIES),
+  );
+  const readLanded = createCellReader('landed', parseLandedCell);
+  const readQuality = createCellReader('quality', (text) => parseScaleCell(text, MARKS));
   const attemptIndexes = ATTEMPT_COLUMNS.map((column) => columns.indexOf(column));
 
   function readAttempt(row: TextRow): CsvAttempt | null {
-    if (!attemptIndexes.some((index) => row.cells[index]?.trim())) return null;
+    if (!attemptIndexes.some((index) => row.cells[index])) return null;
     const feature = readFeature(row);
     const featureType = readFeatureType(row);
     const trick = readTrick(row, { isRequired: true });
@@ -101,7 +103,7 @@ function createRowParser(
 
   return (row) => {
     const { rowNumber, cells } = row;
-    if (cells.slice(columns.length).some((cell) => cell.trim())) {
+    if (cells.slice(columns.length).some((cell) => cell !== '')) {
       const reason =
         'It has more cells than the header. Put quotation marks around text that contains the separator.';
       issues.push({ rowNumber, column: null, reason });

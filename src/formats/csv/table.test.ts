@@ -34,3 +34,30 @@ it('lists the titles of unknown columns', () => {
 
   expect(ignoredTitles).toEqual(['Qualty']);
 });
+
+it('lists a column that has cells but no title by its number', () => {
+  const { ignoredTitles } = parseCsvTable('date,trick,landed,,\n2027-01-02,Indy,yes,,icy');
+
+  expect(ignoredTitles).toEqual(['column 5 (no title)']);
+});
+
+it.each([
+  ['an added column', 'date,trick,landed,spot,quality'],
+  ['another order', 'spot,date,trick,landed'],
+])('rejects a second header with %s', (_, secondHeader) => {
+  const text = `date,trick,landed,spot\n2027-01-02,Indy,yes,\n${secondHeader}\n2027-01-03,Indy,no,`;
+
+  expect(() => parseCsvTable(text)).toThrow('Row 3 is a second header');
+});
+
+it('rejects an attempt above the header, where sorting a whole sheet puts it', () => {
+  const text = 'My log\n2027-01-02,50-50,yes\ndate,trick,landed\n2027-01-02,Weddle,no';
+
+  expect(() => parseCsvTable(text)).toThrow('Row 2 has an attempt above the header');
+});
+
+it('skips a repetition of the header in another case', () => {
+  const { rows } = parseCsvTable('date,trick,landed\nDate,Trick,Landed\n2027-01-02,Indy,yes');
+
+  expect(rows.map((row) => row.rowNumber)).toEqual([3]);
+});
