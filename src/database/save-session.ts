@@ -1,3 +1,4 @@
+import { indexById } from '../domain/collections';
 import type { Attempt } from '../domain/model';
 import { sessionSchema } from '../domain/schemas';
 import {
@@ -46,7 +47,7 @@ async function resolveAttempts(
 }
 
 function diffAttempts(storedRows: AttemptRow[], attempts: Attempt[]): AttemptChanges {
-  const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
+  const storedRowsById = indexById(storedRows);
   const retainedIds = new Set(attempts.map((attempt) => attempt.id));
   const deletedIds = [...storedRowsById.keys()].filter((id) => !retainedIds.has(id));
   const changes: AttemptChanges = {

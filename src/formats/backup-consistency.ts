@@ -1,3 +1,4 @@
+import { indexById } from '../domain/collections';
 import type { Backup } from '../domain/logbook';
 import { createNameKey } from '../domain/text';
 import { createDamageError } from './record-checks';
@@ -22,19 +23,18 @@ function checkUnique<Item>(records: Item[], noun: string, getKey: (record: Item)
   }
 }
 
-function indexById<Item extends { id: string }>(records: Item[], noun: string): Map<string, Item> {
+function checkUniqueIds(records: { id: string }[], noun: string): void {
   checkUnique(records, noun, (record) => record.id);
-  return new Map(records.map((record) => [record.id, record]));
 }
 
 /** Checks the rules between records that the database's constraints would reject a restore for. */
 export function checkBackupConsistency(backup: Backup): void {
   const { attempts, quickLogRows, sessionDrafts } = backup;
   const recordsById = {
-    spot: indexById(backup.spots, 'spot'),
-    feature: indexById(backup.features, 'feature'),
-    trick: indexById(backup.tricks, 'trick'),
-    session: indexById(backup.sessions, 'session'),
+    spot: indexById(backup.spots),
+    feature: indexById(backup.features),
+    trick: indexById(backup.tricks),
+    session: indexById(backup.sessions),
   };
 
   function checkReferences<Target extends keyof typeof recordsById>(
@@ -50,8 +50,12 @@ export function checkBackupConsistency(backup: Backup): void {
     }
   }
 
-  checkUnique(attempts, 'attempt', (attempt) => attempt.id);
-  checkUnique(sessionDrafts, 'session draft', (draft) => draft.id);
+  checkUniqueIds(backup.spots, 'spot');
+  checkUniqueIds(backup.features, 'feature');
+  checkUniqueIds(backup.tricks, 'trick');
+  checkUniqueIds(backup.sessions, 'session');
+  checkUniqueIds(attempts, 'attempt');
+  checkUniqueIds(sessionDrafts, 'session draft');
   checkUnique(backup.tricks, 'trick', (trick) => createNameKey(trick.name));
   checkUnique(backup.milestoneRecords, 'milestone', (row) => `${row.seasonStartYear} ${row.key}`);
   checkUnique(quickLogRows, 'Quick log row', (row) => `${row.featureId} ${row.trickId}`);

@@ -1,6 +1,6 @@
 import { type AnyObjectSchema, reach, Schema } from 'yup';
 
-import { memoize } from './maps';
+import { memoize } from '../domain/collections';
 
 export type Check = (value: unknown) => boolean;
 

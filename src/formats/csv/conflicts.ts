@@ -1,7 +1,7 @@
+import { getOrInsert, memoize } from '../../domain/collections';
 import type { ParentRecords } from '../../domain/logbook';
 import { findValidationError, notesSchema } from '../../domain/schemas';
 import { createNameKey } from '../../domain/text';
-import { getOrInsert, memoize } from '../maps';
 import { createFeatureMatcher } from './feature-matching';
 import type { RowIssue } from './rows';
 import { createSessionKey, listSessionKeys } from './session-numbers';

@@ -1,7 +1,7 @@
+import { getOrInsert, groupBy, memoize } from '../../domain/collections';
 import { FEATURE_TYPE_LABELS } from '../../domain/labels';
 import type { Feature, FeatureType } from '../../domain/model';
 import { createNameKey } from '../../domain/text';
-import { getOrInsert, groupBy, memoize } from '../maps';
 import { createName } from './cells';
 import type { SessionRow } from './session-rows';
 

@@ -1,7 +1,7 @@
+import { memoize } from '../../domain/collections';
 import type { ImportContext } from '../../domain/logbook';
 import type { Feature, IsoDate, IsoTimestamp, Session } from '../../domain/model';
 import { createSeason, getSeasonStartYear } from '../../domain/season';
-import { memoize } from '../maps';
 
 export type MapHistory = {
   /** For a new feature that was ridden on `dates`. It is retired unless ridden this season. */

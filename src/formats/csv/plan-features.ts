@@ -1,10 +1,10 @@
+import { getRequired, groupBy, memoize } from '../../domain/collections';
 import { DEFAULT_RISK, DEFAULT_SIZES } from '../../domain/feature-defaults';
 import { createPositionAllocator } from '../../domain/free-position';
 import { createId } from '../../domain/id';
 import { FEATURE_TYPE_LABELS } from '../../domain/labels';
 import type { Feature, FeatureType, Point } from '../../domain/model';
 import { formatCount } from '../../domain/text';
-import { getRequired, groupBy, memoize } from '../maps';
 import { createFeatureMatcher, UNKNOWN_FEATURE_NAME } from './feature-matching';
 import type { MapHistory } from './map-history';
 import type { PlannedAttempt } from './plan-sessions';

@@ -1,8 +1,8 @@
+import { getOrInsert } from '../../domain/collections';
 import { createId } from '../../domain/id';
 import type { ImportContext } from '../../domain/logbook';
 import type { Session, Spot } from '../../domain/model';
 import { formatCount } from '../../domain/text';
-import { getOrInsert } from '../maps';
 import type { CsvAttempt } from './rows';
 import { groupBySession, joinNotes, type SessionRow } from './session-rows';
 

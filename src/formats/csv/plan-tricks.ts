@@ -1,9 +1,9 @@
 import { findCatalogueTrick } from '../../domain/catalogue/catalogue';
+import { getRequired, groupBy } from '../../domain/collections';
 import { createId } from '../../domain/id';
 import type { ImportContext } from '../../domain/logbook';
 import type { Trick } from '../../domain/model';
 import { createNameKey } from '../../domain/text';
-import { getRequired, groupBy } from '../maps';
 import type { PlannedAttempt } from './plan-sessions';
 
 type TrickPlan = {

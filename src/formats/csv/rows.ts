@@ -1,4 +1,5 @@
 import { forEachBatch, type ReportProgress } from '../../domain/batches';
+import { memoize } from '../../domain/collections';
 import { formatIsoDate, parseIsoDate } from '../../domain/dates';
 import { DIFFICULTIES, type FeatureType, type IsoDate, MARKS } from '../../domain/model';
 import {
@@ -7,7 +8,6 @@ import {
   spotNameSchema,
   trickNameSchema,
 } from '../../domain/schemas';
-import { memoize } from '../maps';
 import {
   type CellResult,
   type Name,

@@ -1,10 +1,9 @@
 import { unparse } from 'papaparse';
 
 import { forEachBatch, type ReportProgress } from '../../domain/batches';
-import { createLookupById } from '../../domain/collections';
+import { createLookupById, groupBy } from '../../domain/collections';
 import type { Logbook } from '../../domain/logbook';
 import type { Attempt } from '../../domain/model';
-import { groupBy } from '../maps';
 import { CSV_COLUMNS } from './columns';
 import { FORMULA_PATTERN } from './formula-escape';
 import { numberSessions } from './session-numbers';

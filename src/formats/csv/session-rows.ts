@@ -1,6 +1,6 @@
+import { type Group, groupBy } from '../../domain/collections';
 import type { Spot } from '../../domain/model';
 import { createNameKey } from '../../domain/text';
-import { type Group, groupBy } from '../maps';
 import { createName, type Name } from './cells';
 import type { CsvRow } from './rows';
 import { createDayKey, createSessionKey } from './session-numbers';
