@@ -26,23 +26,29 @@ export function hasReachedBand(score: Fraction, band: Band): boolean {
   return score.numerator >= band.floor * score.denominator;
 }
 
+function findNextBand(score: Fraction): Band | undefined {
+  return BANDS.find((band) => !hasReachedBand(score, band));
+}
+
+/** The score in display steps. It stays one step below a band that `score` has not reached. */
+export function roundScoreToSteps(score: Fraction, rounding: Rounding): number {
+  const stepCount = roundToSteps(score, rounding);
+  const nextBand = findNextBand(score);
+  return nextBand ? Math.min(stepCount, nextBand.floor * 10 ** rounding - 1) : stepCount;
+}
+
 export function calculateBandProgress(score: Fraction, rounding: Rounding): BandProgress {
   const band = BANDS.findLast((candidate) => hasReachedBand(score, candidate)) ?? BANDS[0];
-  const nextBand = BANDS.find((candidate) => !hasReachedBand(score, candidate));
-  const scoreSteps = roundToSteps(score, rounding);
-  if (!nextBand) {
-    const scoreLabel = formatSteps(scoreSteps, rounding);
-    return { band, scoreLabel, gaugeLabel: 'Top band', gaugeFill: 1 };
-  }
+  const nextBand = findNextBand(score);
+  const stepCount = roundScoreToSteps(score, rounding);
+  const scoreLabel = formatSteps(stepCount, rounding);
+  if (!nextBand) return { band, scoreLabel, gaugeLabel: 'Top band', gaugeFill: 1 };
 
-  // The displayed score stays one step below a threshold that the exact score has not reached.
-  const thresholdSteps = nextBand.floor * 10 ** rounding;
-  const displayedSteps = Math.min(scoreSteps, thresholdSteps - 1);
-  const remainingPoints = formatSteps(thresholdSteps - displayedSteps, rounding);
+  const remainingPoints = formatSteps(nextBand.floor * 10 ** rounding - stepCount, rounding);
   const unit = remainingPoints === '1' ? 'point' : 'points';
   return {
     band,
-    scoreLabel: formatSteps(displayedSteps, rounding),
+    scoreLabel,
     gaugeLabel: `${remainingPoints} ${unit} to ${nextBand.name}`,
     gaugeFill: (score.numerator / score.denominator - band.floor) / BAND_WIDTH,
   };

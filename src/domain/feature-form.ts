@@ -12,15 +12,20 @@ import {
 } from './sizes';
 
 /** `length` and `height` are the text of their fields, in the rider's units. */
-export type FeatureFormValues = Pick<FeatureProperties, 'name' | 'type' | 'risk'> & {
+type FeatureFormValues = Pick<FeatureProperties, 'name' | 'type' | 'risk'> & {
   length: string;
   height: string;
 };
 
+/** An unchanged field keeps `storedSizeM`, which its rounded text would otherwise replace. */
+function parseSizeField(text: string, units: Units, storedSizeM: number): number {
+  return text === formatSizeValue(storedSizeM, units) ? storedSizeM : parseSize(text, units);
+}
+
 function createSizeSchema(limits: SizeLimits, units: Units, storedSizeM: number): Schema {
   const message = `Enter a number from ${formatSizeLimits(limits, units)}`;
   return string().test('sizeLimits', message, (text = '') => {
-    const sizeM = parseSize(text, units, storedSizeM);
+    const sizeM = parseSizeField(text, units, storedSizeM);
     return sizeM >= limits.minM && sizeM <= limits.maxM;
   });
 }
@@ -52,7 +57,7 @@ export function parseFeatureFormValues(
 ): FeatureProperties {
   return {
     ...properties,
-    lengthM: parseSize(length, units, initial.lengthM),
-    heightM: parseSize(height, units, initial.heightM),
+    lengthM: parseSizeField(length, units, initial.lengthM),
+    heightM: parseSizeField(height, units, initial.heightM),
   };
 }

@@ -1,4 +1,4 @@
-import { BANDS, calculateBandProgress } from './bands';
+import { BANDS, roundScoreToSteps } from './bands';
 import { type Coverage, isCoverageComplete, type SpotSeasonCoverage } from './coverage';
 import { MILESTONE_TRICK_COUNT, type MilestoneKey } from './milestones';
 import type { Rounding } from './model';
@@ -39,11 +39,8 @@ function calculateScoreProgress(
 ): MilestoneProgress {
   const band = BANDS.find((candidate) => candidate.key === key);
   if (!band) throw new Error(`key ${key} is not the key of a band`);
-  const { scoreLabel } = calculateBandProgress(
-    calculateStyleScore(report.scoreInputs).total,
-    rounding,
-  );
-  return { value: Number(scoreLabel), target: band.floor, description: 'Style score' };
+  const stepCount = roundScoreToSteps(calculateStyleScore(report.scoreInputs).total, rounding);
+  return { value: stepCount / 10 ** rounding, target: band.floor, description: 'Style score' };
 }
 
 /** The progress towards a milestone that the season has not achieved. */

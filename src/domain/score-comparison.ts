@@ -1,4 +1,4 @@
-import { calculateBandProgress } from './bands';
+import { roundScoreToSteps } from './bands';
 import { formatSteps, type Fraction } from './fraction';
 import type { Rounding } from './model';
 
@@ -8,11 +8,10 @@ export function formatScoreComparison(
   previous: { score: Fraction; seasonLabel: string },
   rounding: Rounding,
 ): string {
-  const { scoreLabel } = calculateBandProgress(score, rounding);
-  const previousScoreLabel = calculateBandProgress(previous.score, rounding).scoreLabel;
-  const stepCount = Math.round((Number(scoreLabel) - Number(previousScoreLabel)) * 10 ** rounding);
-  const baseline = `${previousScoreLabel} in ${previous.seasonLabel}`;
-  if (stepCount === 0) return `Level with ${baseline}`;
-  const direction = stepCount > 0 ? 'Up' : 'Down';
-  return `${direction} ${formatSteps(Math.abs(stepCount), rounding)} from ${baseline}`;
+  const previousSteps = roundScoreToSteps(previous.score, rounding);
+  const differenceSteps = roundScoreToSteps(score, rounding) - previousSteps;
+  const baseline = `${formatSteps(previousSteps, rounding)} in ${previous.seasonLabel}`;
+  if (differenceSteps === 0) return `Level with ${baseline}`;
+  const direction = differenceSteps > 0 ? 'Up' : 'Down';
+  return `${direction} ${formatSteps(Math.abs(differenceSteps), rounding)} from ${baseline}`;
 }

@@ -40,13 +40,8 @@ function normalizeDecimalText(text: string): string {
   );
 }
 
-/**
- * Converts a size field to metres, rounded to millimetres; NaN when `text` is not a number.
- * Text that still equals the displayed `storedSizeM` returns that value, which display rounding
- * would otherwise change.
- */
-export function parseSize(text: string, units: Units, storedSizeM?: number): number {
-  if (storedSizeM !== undefined && text === formatSizeValue(storedSizeM, units)) return storedSizeM;
+/** Converts a size to metres, rounded to millimetres; NaN when `text` is not a number. */
+export function parseSize(text: string, units: Units): number {
   const decimalText = normalizeDecimalText(text);
   if (!/^(\d+(\.\d*)?|\.\d+)$/.test(decimalText)) return NaN;
   return Math.round((Number(decimalText) * 1_000_000) / MILLIUNITS_PER_METRE[units]) / 1000;

@@ -61,10 +61,13 @@ function selectFeature(
   trick: CandidateTrick,
   sortedFeatures: TargetFeature[],
 ): TargetFeature | undefined {
-  const [safest] = sortedFeatures;
-  const familiar = sortedFeatures.find((feature) => hasRelatedLanding(trick, feature));
-  const needsAirTime = familiar?.type === 'jump' && trick.difficulty >= MIN_ADVANCED_DIFFICULTY;
-  return needsAirTime || familiar?.risk === safest?.risk ? familiar : safest;
+  const [safestFeature] = sortedFeatures;
+  const relatedFeature = sortedFeatures.find((feature) => hasRelatedLanding(trick, feature));
+  const needsAirTime =
+    relatedFeature?.type === 'jump' && trick.difficulty >= MIN_ADVANCED_DIFFICULTY;
+  return needsAirTime || relatedFeature?.risk === safestFeature?.risk
+    ? relatedFeature
+    : safestFeature;
 }
 
 /** One list for each reason, in order of priority. Each list has its best candidate first. */

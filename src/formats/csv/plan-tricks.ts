@@ -1,9 +1,9 @@
-import { findCatalogueTrick } from '../../domain/catalogue/catalogue';
 import { getRequired, groupBy } from '../../domain/collections';
 import { createId } from '../../domain/id';
 import type { ImportContext } from '../../domain/logbook';
 import type { Trick } from '../../domain/model';
 import { createNameKey } from '../../domain/text';
+import { getDefaultDifficulty } from '../../domain/trick-form';
 import type { PlannedAttempt } from './plan-sessions';
 
 type TrickPlan = {
@@ -11,9 +11,6 @@ type TrickPlan = {
   notices: string[];
   getTrickId: (planned: PlannedAttempt) => string;
 };
-
-/** For a trick that has no difficulty in the file and is not in the catalogue. */
-const FALLBACK_DIFFICULTY = 1;
 
 /** One notice that lists `tricks` as "Indy (2)", or none without tricks. */
 function describeDifficulties(introduction: string, tricks: Trick[]): string[] {
@@ -37,8 +34,7 @@ export function planTricks(attempts: PlannedAttempt[], context: ImportContext): 
       continue;
     }
     const name = group[0].attempt.trick.text;
-    const difficulty =
-      difficulties[0] ?? findCatalogueTrick(name)?.difficulty ?? FALLBACK_DIFFICULTY;
+    const difficulty = difficulties[0] ?? getDefaultDifficulty(name);
     const trick = { id: createId(), name, difficulty, createdAt: context.now };
     tricksByKey.set(key, trick);
     newTricks.push(trick);
