@@ -8,6 +8,11 @@ import type { Reader, Transaction } from './transaction';
 export const ATTEMPT_STATS_COLUMNS = `count(landed) AS attemptCount, total(landed) AS landingCount,
   max(quality) FILTER (WHERE landed) AS bestMark`;
 
+/** A subquery for the `createdAt` of the last attempt of the outer query's `session` row. */
+export const SELECT_LAST_ATTEMPT_AT = `SELECT createdAt FROM attempt
+  WHERE sessionDate = session.date AND sessionSequence = session.sequence
+  ORDER BY sequence DESC LIMIT 1`;
+
 const ATTEMPT_COLUMNS = [
   'id',
   'sessionId',

@@ -1,5 +1,6 @@
 import { getLocalDate } from '../domain/dates';
 import type { IsoDate, IsoTimestamp } from '../domain/model';
+import { SELECT_LAST_ATTEMPT_AT } from './attempts';
 import type { Reader, Transaction } from './transaction';
 
 export type BackupStatus = {
@@ -16,11 +17,8 @@ export async function getBackupStatus(reader: Reader): Promise<BackupStatus> {
   }>(
     `SELECT lastBackupAt, (
        SELECT count(*) FROM session
-       WHERE lastBackupAt IS NULL OR lastBackupAt < createdAt OR lastBackupAt < (
-         SELECT createdAt FROM attempt
-         WHERE sessionDate = session.date AND sessionSequence = session.sequence
-         ORDER BY sequence DESC LIMIT 1
-       )
+       WHERE lastBackupAt IS NULL OR lastBackupAt < createdAt
+         OR lastBackupAt < (${SELECT_LAST_ATTEMPT_AT})
      ) AS newSessionCount
      FROM preferences`,
   );

@@ -1,6 +1,7 @@
 import { type MilestoneRecord, replayMilestones, type ReplaySession } from '../domain/milestones';
 import type { IsoDate } from '../domain/model';
 import { type DateRange, getSeasonOfDate, listSeasonsOfDates } from '../domain/season';
+import { SELECT_LAST_ATTEMPT_AT } from './attempts';
 import { getPreferences } from './preferences';
 import { getSeasonTotals } from './season-totals';
 import { listSessionDates } from './session-dates';
@@ -41,10 +42,7 @@ export async function trackNewMilestones<Result>(
 async function listReplaySessions(reader: Reader, range: DateRange): Promise<ReplaySession[]> {
   // One JSON array a session transfers faster than one row an attempt.
   const rows = await reader.selectAll<Omit<ReplaySession, 'attempts'> & { attemptsJson: string }>(
-    `SELECT date, spotId,
-       (SELECT createdAt FROM attempt
-        WHERE sessionDate = session.date AND sessionSequence = session.sequence
-        ORDER BY sequence DESC LIMIT 1) AS lastAttemptAt,
+    `SELECT date, spotId, (${SELECT_LAST_ATTEMPT_AT}) AS lastAttemptAt,
        (SELECT json_group_array(json_object(
           'trickId', trickId, 'featureId', featureId, 'landed', json(iif(landed, 'true', 'false'))
         ) ORDER BY sequence) FROM attempt

@@ -3,6 +3,7 @@ import { getSeasonOfDate } from '../domain/season';
 import { type NoTargetsCause, selectTargets, type Target } from '../domain/targets/next-targets';
 import { getParkMap } from './park-map';
 import { getPreferences } from './preferences';
+import { listQuickLogRowKeys } from './quick-log-rows';
 import { getSeasonTotals } from './season-totals';
 import type { Reader } from './transaction';
 import { listTrickHistories } from './trick-histories';
@@ -27,9 +28,7 @@ export async function getNextTargets(reader: Reader): Promise<NextTargetsData | 
   const tricks = await listTrickHistories(reader, parkMap.spot.id, seasonTotals);
   const { targets, emptyCause } = selectTargets(tricks, parkMap.features, seasonTotals);
 
-  const quickLogRows = await reader.selectAll<{ featureId: string; trickId: string }>(
-    'SELECT featureId, trickId FROM quickLogRow',
-  );
+  const quickLogRows = await listQuickLogRowKeys(reader);
   const isInQuickLog = ({ feature, trick }: Target): boolean =>
     quickLogRows.some((row) => row.featureId === feature.id && row.trickId === trick.id);
   return {

@@ -1,10 +1,15 @@
 import type { TrickSelection } from '../domain/model';
 import type { QuickLogRowKey } from '../domain/quick-log';
 import { findFeature } from './features';
-import type { Transaction } from './transaction';
+import type { Reader, Transaction } from './transaction';
 import { findOrCreateTrick } from './tricks';
 
 export type NewQuickLogRow = { featureId: string; trick: TrickSelection };
+
+/** The rows of every spot, in order of creation. */
+export function listQuickLogRowKeys(reader: Reader): Promise<QuickLogRowKey[]> {
+  return reader.selectAll('SELECT featureId, trickId FROM quickLogRow ORDER BY sequence');
+}
 
 /** Creates `trick` if it is not stored yet. Adding an existing row changes nothing. */
 export async function addQuickLogRow(

@@ -2,21 +2,21 @@ import { BATCH_SIZE, type ReportProgress } from '../domain/batches';
 import type { ImportContext, Logbook, LogbookCounts, ParentRecords } from '../domain/logbook';
 import type { Attempt, Spot } from '../domain/model';
 import type { SqlRow } from './connection';
+import { listDraftValues } from './draft-values';
 import { listMilestoneRecords } from './milestones';
 import { getPreferences } from './preferences';
+import { listQuickLogRowKeys } from './quick-log-rows';
+import { SELECT_SESSION } from './sessions';
 import type { Reader } from './transaction';
+import { SELECT_TRICK } from './tricks';
 
 async function getParentRecords(reader: Reader): Promise<ParentRecords> {
   const spotRows = await reader.selectAll<SqlRow<Spot>>('SELECT * FROM spot ORDER BY rowid');
   return {
     spots: spotRows.map((row) => ({ ...row, isActive: row.isActive === 1 })),
     features: await reader.selectAll('SELECT * FROM feature ORDER BY rowid'),
-    tricks: await reader.selectAll(
-      'SELECT id, name, difficulty, createdAt FROM trick ORDER BY rowid',
-    ),
-    sessions: await reader.selectAll(
-      'SELECT id, spotId, date, mark, notes, createdAt FROM session ORDER BY sequence',
-    ),
+    tricks: await reader.selectAll(`${SELECT_TRICK} ORDER BY rowid`),
+    sessions: await reader.selectAll(`${SELECT_SESSION} ORDER BY sequence`),
   };
 }
 
@@ -45,18 +45,13 @@ export async function readLogbook(
   reader: Reader,
   reportProgress?: ReportProgress,
 ): Promise<Logbook> {
-  const draftRows = await reader.selectAll<{ formValues: string }>(
-    'SELECT formValues FROM sessionDraft ORDER BY rowid',
-  );
   return {
     preferences: await getPreferences(reader),
     ...(await getParentRecords(reader)),
     attempts: await listAllAttempts(reader, reportProgress),
     milestoneRecords: await listMilestoneRecords(reader),
-    quickLogRows: await reader.selectAll(
-      'SELECT featureId, trickId FROM quickLogRow ORDER BY sequence',
-    ),
-    sessionDrafts: draftRows.map((row) => JSON.parse(row.formValues)),
+    quickLogRows: await listQuickLogRowKeys(reader),
+    sessionDrafts: await listDraftValues(reader),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { IsoDate } from '../domain/model';
 import { refreshAttemptRows, type SessionFormValues } from '../domain/session-form';
+import { listDraftValues } from './draft-values';
 import { listSpotFeatures } from './features';
 import type { Reader, Transaction } from './transaction';
 import { listTricks } from './tricks';
@@ -26,14 +27,9 @@ export async function findSessionDraft(
   reader: Reader,
   draftId: string,
 ): Promise<SessionFormValues | null> {
-  const row = await reader.selectOptional<{ formValues: string }>(
-    'SELECT formValues FROM sessionDraft WHERE id = ?',
-    [draftId],
-  );
-  if (!row) return null;
+  const values = (await listDraftValues(reader)).find((draft) => draft.id === draftId);
+  if (!values) return null;
 
-  // Only saveSessionDraft writes this column.
-  const values: SessionFormValues = JSON.parse(row.formValues);
   const features = await listSpotFeatures(reader, values.spotId);
   const tricks = await listTricks(reader);
   return { ...values, attempts: refreshAttemptRows(values.attempts, features, tricks) };

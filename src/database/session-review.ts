@@ -17,6 +17,7 @@ export function findSessionReview(
   );
 }
 
+/** Rejects when the session has been deleted. */
 export async function saveSessionReview(
   transaction: Transaction,
   review: SessionReview,

@@ -8,7 +8,7 @@ export type SessionSummary = Pick<Session, 'id' | 'date' | 'mark' | 'notes'> &
   AttemptCounts & { spotName: string };
 
 const SESSION_COLUMNS = ['id', 'spotId', 'date', 'mark', 'notes', 'createdAt'] as const;
-const SELECT_SESSION = `SELECT ${SESSION_COLUMNS.join(', ')} FROM session`;
+export const SELECT_SESSION = `SELECT ${SESSION_COLUMNS.join(', ')} FROM session`;
 
 /** Dates compare as text, so `endDate` only has to sort after every date. */
 const ALL_DATES: DateRange = { startDate: '0000-01-01', endDate: '9999-12-32' };

@@ -81,6 +81,7 @@ export async function renameSpot(
   await transaction.execute('UPDATE spot SET name = ? WHERE id = ?', [name, input.id]);
 }
 
+/** Rejects for an unknown `spotId`, so that the rollback keeps a spot active. */
 export async function activateSpot(transaction: Transaction, spotId: string): Promise<void> {
   await transaction.execute('UPDATE spot SET isActive = 0 WHERE isActive');
   await transaction.selectOne('UPDATE spot SET isActive = 1 WHERE id = ? RETURNING id', [spotId]);

@@ -3,7 +3,7 @@ import type { AttemptStats, Trick, TrickProperties, TrickSelection } from '../do
 import { trickSchema } from '../domain/schemas';
 import { compareByName, createNameKey } from '../domain/text';
 import { calculateTrickTrend, TREND_WINDOW_SIZE, type TrickTrend } from '../domain/trick-trend';
-import { replaceTrickInDrafts } from './draft-tricks';
+import { replaceTrickInDrafts } from './draft-values';
 import { insertRows } from './insert-rows';
 import { recalculateMilestones } from './milestones';
 import { listSessionDatesOfTrick } from './session-dates';
@@ -15,6 +15,8 @@ export type TrickStats = Trick & AttemptStats & { recentLandingCount: number; tr
 type TrickStatsRow = Omit<TrickStats, 'attemptCount' | 'trend'> & { missCount: number };
 
 export type TrickMerge = { sourceId: string; destinationId: string };
+
+export const SELECT_TRICK = 'SELECT id, name, difficulty, createdAt FROM trick';
 
 // Each subquery counts or seeks one index range, which is faster than aggregating a join.
 const SELECT_TRICK_STATS = `SELECT id, name, difficulty, createdAt,
@@ -33,7 +35,7 @@ function createTrickStats({ missCount, ...row }: TrickStatsRow): TrickStats {
 }
 
 export async function listTricks(reader: Reader): Promise<Trick[]> {
-  const tricks = await reader.selectAll<Trick>('SELECT id, name, difficulty, createdAt FROM trick');
+  const tricks = await reader.selectAll<Trick>(SELECT_TRICK);
   return tricks.sort(compareByName);
 }
 

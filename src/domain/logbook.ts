@@ -11,6 +11,7 @@ import type {
   Spot,
   Trick,
 } from './model';
+import type { QuickLogRowKey } from './quick-log';
 import type { SessionFormValues } from './session-form';
 
 /** Everything stored. Records are in their order of creation, which a restore reproduces. */
@@ -22,7 +23,7 @@ export type Logbook = {
   sessions: Session[];
   attempts: Attempt[];
   milestoneRecords: MilestoneRecord[];
-  quickLogRows: Pick<Attempt, 'featureId' | 'trickId'>[];
+  quickLogRows: QuickLogRowKey[];
   sessionDrafts: SessionFormValues[];
 };
 

@@ -2,6 +2,7 @@ import type { ReportProgress } from '../domain/batches';
 import type { Backup } from '../domain/logbook';
 import { MILESTONE_KEYS, type MilestoneRecord } from '../domain/milestones';
 import type { Attempt, Feature, Preferences, Session, Spot, Trick } from '../domain/model';
+import type { QuickLogRowKey } from '../domain/quick-log';
 import { preferencesSchema, sessionSchema, spotSchema, trickSchema } from '../domain/schemas';
 import type { AttemptRow, SessionFormValues } from '../domain/session-form';
 import { checkBackupConsistency } from './backup-consistency';
@@ -117,14 +118,10 @@ export async function parseBackup(text: string, reportProgress?: ReportProgress)
       key: (value) => MILESTONE_KEYS.some((key) => key === value),
       achievedAt: isDate,
     }),
-    quickLogRows: await parseRecords<Backup['quickLogRows'][number]>(
-      content.quickLogRows,
-      'Quick log row',
-      {
-        featureId: isId,
-        trickId: isId,
-      },
-    ),
+    quickLogRows: await parseRecords<QuickLogRowKey>(content.quickLogRows, 'Quick log row', {
+      featureId: isId,
+      trickId: isId,
+    }),
     sessionDrafts: await parseSessionDrafts(content.sessionDrafts, isDate, isMark),
   };
   checkBackupConsistency(backup);

@@ -1,6 +1,15 @@
 import type { Trick, TrickSelection } from '../domain/model';
 import { findStoredTrick, type SessionFormValues } from '../domain/session-form';
-import type { Transaction } from './transaction';
+import type { Reader, Transaction } from './transaction';
+
+/** The form values of every draft as they were saved, oldest first. */
+export async function listDraftValues(reader: Reader): Promise<SessionFormValues[]> {
+  const rows = await reader.selectAll<{ formValues: string }>(
+    'SELECT formValues FROM sessionDraft ORDER BY rowid',
+  );
+  // saveSessionDraft stores the JSON of a SessionFormValues.
+  return rows.map((row) => JSON.parse(row.formValues));
+}
 
 /** Sets `replacement` in each draft row whose trick resolves, among `tricks`, to `trickId`. */
 export async function replaceTrickInDrafts(
@@ -9,11 +18,7 @@ export async function replaceTrickInDrafts(
   trickId: string,
   replacement: TrickSelection,
 ): Promise<void> {
-  const drafts = await transaction.selectAll<{ id: string; formValues: string }>(
-    'SELECT id, formValues FROM sessionDraft',
-  );
-  for (const { id, formValues } of drafts) {
-    const values: SessionFormValues = JSON.parse(formValues);
+  for (const values of await listDraftValues(transaction)) {
     const attempts = values.attempts.map((row) =>
       row.trick && findStoredTrick(row.trick, tricks)?.id === trickId
         ? { ...row, trick: replacement }
@@ -21,7 +26,7 @@ export async function replaceTrickInDrafts(
     );
     await transaction.execute('UPDATE sessionDraft SET formValues = ? WHERE id = ?', [
       JSON.stringify({ ...values, attempts }),
-      id,
+      values.id,
     ]);
   }
 }
