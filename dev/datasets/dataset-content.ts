@@ -70,12 +70,10 @@ const TRICK_NAMES = [
   ...new Set([...FIRST_TRICK_NAMES, ...CATALOGUE.map((trick) => trick.name)]),
 ].slice(0, MAX_TRICK_COUNT);
 
-type TrickTemplate = [name: string, difficulty: number, types: FeatureType[]];
-
-export const TRICK_TEMPLATES = TRICK_NAMES.map((name): TrickTemplate => {
+export const TRICK_TEMPLATES = TRICK_NAMES.map((name) => {
   const trick = findCatalogueTrick(name);
   if (!trick) throw new Error(`name ${name} is not in the catalogue`);
-  return [name, trick.difficulty, trick.featureTypes];
+  return trick;
 });
 
 export const SESSION_NOTES = [

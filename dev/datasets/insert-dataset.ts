@@ -37,7 +37,7 @@ export const DATASET_SIZES = {
 /** Returns a number in [0, 1). */
 type Random = () => number;
 
-type DatasetTrick = Trick & { types: FeatureType[] };
+type DatasetTrick = Trick & { featureTypes: FeatureType[] };
 
 function pickItem<Item>(items: Item[], random: Random): Item {
   const item = items[Math.floor(random() * items.length)];
@@ -72,7 +72,7 @@ function generateAttempts(
   const options = features
     .map((feature) => ({
       feature,
-      suitableTricks: tricks.filter(({ types }) => types.includes(feature.type)),
+      suitableTricks: tricks.filter(({ featureTypes }) => featureTypes.includes(feature.type)),
     }))
     .filter(
       ({ feature, suitableTricks }) => feature.risk !== 'extreme' && suitableTricks.length > 0,
@@ -80,6 +80,7 @@ function generateAttempts(
   return Array.from({ length: attemptCount }, () => {
     const { feature, suitableTricks } = pickItem(options, random);
     const trick = pickItem(suitableTricks, random);
+    // From 87% at difficulty 1 to 27% at difficulty 5.
     const landed = random() < 1.02 - 0.15 * trick.difficulty;
     return {
       id: createId(),
@@ -105,13 +106,7 @@ export async function insertDataset(transaction: Transaction, size: DatasetSize)
     .filter((_, index) => index % size.sessionsPerSeason === 0)
     .map((date) => `${date}T00:00:00.000Z`);
   const allFeatures = await insertParks(transaction, createdAt, buildTimes, size.layoutCopyCount);
-  const tricks = TRICK_TEMPLATES.map(([name, difficulty, types]) => ({
-    id: createId(),
-    name,
-    difficulty,
-    types,
-    createdAt,
-  }));
+  const tricks = TRICK_TEMPLATES.map((template) => ({ ...template, id: createId(), createdAt }));
   // The rider starts with four tricks and adds one a session.
   const listKnownTricks = (sessionIndex: number): DatasetTrick[] =>
     tricks.slice(0, 4 + sessionIndex);

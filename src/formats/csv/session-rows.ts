@@ -39,11 +39,17 @@ export function assignSessions(rows: CsvRow[], storedSpots: Spot[]): SessionRow[
   });
 }
 
-/** The rows of each session. Sessions keep the file's order, but each follows the lower numbers. */
+/**
+ * The rows of each session, in file order. The sessions with one `dayKey` are sorted by number
+ * among their own positions, because the order of creation is all that stores a number.
+ */
 export function groupBySession(rows: SessionRow[]): Group<SessionRow>[] {
   const sessions = [...groupBy(rows, (row) => row.sessionKey).values()];
-  const descending = [...sessions].sort(([first], [second]) => second.number - first.number);
-  const stacksByDayKey = groupBy(descending, ([row]) => row.dayKey);
+  const descendingSessions = [...sessions].sort(
+    ([first], [second]) => second.number - first.number,
+  );
+  const stacksByDayKey = groupBy(descendingSessions, ([row]) => row.dayKey);
+  // Each position takes the lowest remaining number of its day, which is the top of the stack.
   return sessions
     .map(([row]) => stacksByDayKey.get(row.dayKey)?.pop())
     .filter((session) => session !== undefined);
