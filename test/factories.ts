@@ -13,7 +13,8 @@ import type { SeasonReport } from '../src/domain/season-report';
 import type { SessionFormValues } from '../src/domain/session-form';
 import { getDefaultDifficulty } from '../src/domain/trick-form';
 
-// Every factory writes through the app's own functions, so milestones are maintained.
+// `build` factories return values. `insert` factories write through the app's own functions, so
+// milestones are maintained.
 
 export function insertSpot(database: Database, name = 'North Park') {
   return database.write((transaction) => createSpot(transaction, { name }));

@@ -36,7 +36,7 @@ const EXPERT_ENTRIES: LogEntry[] = [
   ['Frontside air', 'Mini pipe', 'LLLL'],
 ];
 
-async function listAdvice(entries: LogEntry[]) {
+async function listTargetLines(entries: LogEntry[]) {
   const targets = await listTargets(await createParkLogbook(PARK, entries));
   return targets.map(
     ({ trick, feature, scoreChange, explanation }) =>
@@ -45,7 +45,7 @@ async function listAdvice(entries: LogEntry[]) {
 }
 
 it('starts a new rider with basics on low-risk features', async () => {
-  expect(await listAdvice([])).toEqual([
+  expect(await listTargetLines([])).toEqual([
     '+6.3 50-50 on Flat box. No landing on a box this season',
     '+6.3 Straight air on Small kicker. No landing on a jump this season',
     '+6.3 Ollie on Barrel. A feature type you have not landed this season',
@@ -53,12 +53,12 @@ it('starts a new rider with basics on low-risk features', async () => {
 });
 
 it('builds on the first consistent trick of a beginner', async () => {
-  const advice = await listAdvice([
+  const targetLines = await listTargetLines([
     ['50-50', 'Flat box', 'MLMLLLLL'],
     ['Straight air', 'Small kicker', 'MML'],
   ]);
 
-  expect(advice).toEqual([
+  expect(targetLines).toEqual([
     '+4.3 50-50 on Flat bar. No landing on a rail this season',
     '+2 Ollie on Small kicker. A basic that other tricks build on',
     '+2.6 Boardslide on Flat box. Builds on your 50-50, which is holding',
@@ -67,7 +67,7 @@ it('builds on the first consistent trick of a beginner', async () => {
 });
 
 it('advances a rail rider on rails and starts them small on jumps', async () => {
-  const advice = await listAdvice([
+  const targetLines = await listTargetLines([
     ['50-50', 'Flat bar', 'LLLL'],
     ['50-50', 'Down rail', 'LLLLLL'],
     ['Boardslide', 'Flat box', 'LLLL'],
@@ -77,7 +77,7 @@ it('advances a rail rider on rails and starts them small on jumps', async () => 
     ['Nose press', 'Down rail', 'MMLMLMMLML'],
   ]);
 
-  expect(advice).toEqual([
+  expect(targetLines).toEqual([
     '+6.1 Straight air on Small kicker. No landing on a jump this season',
     '±0 Nose press on Flat box. Slipping: 4 of your last 10 landed',
     '+2.2 Frontside lipslide on Flat box. Builds on your Boardslide, which is holding',
@@ -87,7 +87,7 @@ it('advances a rail rider on rails and starts them small on jumps', async () => 
 });
 
 it('gives an expert advanced tricks on familiar features and basics on new ones', async () => {
-  expect(await listAdvice(EXPERT_ENTRIES)).toEqual([
+  expect(await listTargetLines(EXPERT_ENTRIES)).toEqual([
     '+6.1 Ollie on Barrel. A feature type you have not landed this season',
     '+2.1 Method on Small kicker. Landed before, but not yet this season',
     '+2.3 Frontside 720 on Big kicker. Still to land, after 3 attempts',
@@ -104,7 +104,7 @@ it('opens the season of an expert with easy tricks', async () => {
     '2026-03-01',
   ]);
 
-  expect(await listAdvice(lastSeasonEntries)).toEqual([
+  expect(await listTargetLines(lastSeasonEntries)).toEqual([
     '+6.3 50-50 on Flat box. No landing on a box this season',
     '+6.3 Straight air on Small kicker. Landed before, but not yet this season',
     '+6.3 Ollie on Small kicker. A basic that other tricks build on',

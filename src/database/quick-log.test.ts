@@ -59,14 +59,21 @@ describe('rows', () => {
 });
 
 describe('results', () => {
-  it("span all of today's sessions in order, and no earlier one", async () => {
+  it("span all of today's sessions in order", async () => {
     const database = await createTestDatabase();
     const { featureId } = await insertQuickLogRow(database, 'Indy');
-    await insertSession(database, { date: '2027-01-06', attempts: [{ featureId }] });
     await insertSession(database, { attempts: [{ featureId, landed: false }] });
     await insertSession(database, { attempts: [{ featureId }] });
 
     expect(await database.read(getQuickLog)).toMatchObject({ rows: [{ results: [false, true] }] });
+  });
+
+  it("exclude yesterday's attempts", async () => {
+    const database = await createTestDatabase();
+    const { featureId } = await insertQuickLogRow(database, 'Indy');
+    await insertSession(database, { date: '2027-01-06', attempts: [{ featureId }] });
+
+    expect(await database.read(getQuickLog)).toMatchObject({ rows: [{ results: [] }] });
   });
 
   it('exclude another trick on the same feature', async () => {

@@ -67,17 +67,25 @@ it('stores SQL syntax in a name as text', async () => {
   expect(await getActiveSpotName(database)).toBe("'); DROP TABLE spot; --");
 });
 
-it('counts attempts of any season, and no retired feature, in the coverage', async () => {
+it('covers a feature with a missed attempt of a past season', async () => {
   const database = await createTestDatabase();
-  const riddenId = await insertFeature(database);
-  const retiredId = await insertFeature(database);
+  const featureId = await insertFeature(database);
   await insertFeature(database);
-  const attempts = [{ featureId: riddenId, landed: false }, { featureId: retiredId }];
-  await insertSession(database, { date: '2025-01-07', attempts });
 
-  await database.write((transaction) => retireFeature(transaction, retiredId));
+  await insertSession(database, { date: '2025-01-07', attempts: [{ featureId, landed: false }] });
 
   expect(await database.read(listSpots)).toMatchObject([{ coveredCount: 1, totalCount: 2 }]);
+});
+
+it('excludes a ridden feature from the coverage once it is retired', async () => {
+  const database = await createTestDatabase();
+  const featureId = await insertFeature(database);
+  await insertFeature(database);
+  await insertSession(database, { attempts: [{ featureId }] });
+
+  await database.write((transaction) => retireFeature(transaction, featureId));
+
+  expect(await database.read(listSpots)).toMatchObject([{ coveredCount: 0, totalCount: 1 }]);
 });
 
 it('deletes the features, sessions and attempts of a deleted spot, and no others', async () => {

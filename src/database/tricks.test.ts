@@ -1,12 +1,12 @@
 import {
   insertFeature,
+  insertQuickLogRow,
   insertSession,
   insertTrick,
   insertTrickResults,
 } from '../../test/factories';
 import { createTestDatabase, type TestDatabase } from '../../test/test-database';
 import type { TrickSelection } from '../domain/model';
-import { addQuickLogRow } from './quick-log-rows';
 import { deleteTrick, findOrCreateTrick, listTrickStats, mergeTricks, updateTrick } from './tricks';
 
 let database: TestDatabase;
@@ -169,13 +169,6 @@ describe('mergeTricks', () => {
     );
   }
 
-  function insertQuickLogRow(rowFeatureId: string, name: string) {
-    const trick = { id: null, name, difficulty: 2 };
-    return database.write((transaction) =>
-      addQuickLogRow(transaction, { featureId: rowFeatureId, trick }),
-    );
-  }
-
   it('leaves one trick with all the attempts', async () => {
     await mergeSourceInto(destinationId);
 
@@ -186,9 +179,9 @@ describe('mergeTricks', () => {
 
   it('moves Quick log rows without duplicating one', async () => {
     const jumpId = await insertFeature(database, { type: 'jump' });
-    await insertQuickLogRow(featureId, 'FS 180');
-    await insertQuickLogRow(featureId, 'Frontside 180');
-    await insertQuickLogRow(jumpId, 'FS 180');
+    await insertQuickLogRow(database, 'FS 180', { featureId });
+    await insertQuickLogRow(database, 'Frontside 180', { featureId });
+    await insertQuickLogRow(database, 'FS 180', { featureId: jumpId });
 
     await mergeSourceInto(destinationId);
 

@@ -19,44 +19,48 @@ const RUN_OPTIONS = { seed: 20270107, numRuns: 40 };
 /** Few enough that names repeat, and each significant to CSV, a spreadsheet or SQL. */
 const CHARACTERS = [...`aé🏂7,;"'=+-@\\%`];
 
-const name = fc.string({ unit: fc.constantFrom(...CHARACTERS), minLength: 1, maxLength: 3 });
-const repeatedName = fc.oneof(name, fc.constant('Same name'));
-const mark = fc.integer({ min: 1, max: 10 });
-const coordinate = fc.double({ min: 0, max: 1000, noNaN: true });
+const nameArbitrary = fc.string({
+  unit: fc.constantFrom(...CHARACTERS),
+  minLength: 1,
+  maxLength: 3,
+});
+const repeatedNameArbitrary = fc.oneof(nameArbitrary, fc.constant('Same name'));
+const markArbitrary = fc.integer({ min: 1, max: 10 });
+const coordinateArbitrary = fc.double({ min: 0, max: 1000, noNaN: true });
 
-const feature = fc.record({
-  name: repeatedName,
+const featureArbitrary = fc.record({
+  name: repeatedNameArbitrary,
   type: fc.constantFrom(...FEATURE_TYPES),
   risk: fc.constantFrom(...RISKS),
-  placement: fc.record({ x: coordinate, y: coordinate, rotation: fc.nat(359) }),
+  placement: fc.record({ x: coordinateArbitrary, y: coordinateArbitrary, rotation: fc.nat(359) }),
   isRetired: fc.boolean(),
 });
 
-const attempt = fc.record({
+const attemptArbitrary = fc.record({
   featureIndex: fc.nat(),
-  trick: repeatedName,
+  trick: repeatedNameArbitrary,
   difficulty: fc.integer({ min: 1, max: 5 }),
   landed: fc.boolean(),
-  quality: fc.option(mark),
+  quality: fc.option(markArbitrary),
 });
 
-const session = fc.record({
+const sessionArbitrary = fc.record({
   date: fc.constantFrom('2026-02-01', '2026-09-30', '2026-10-01', '2027-01-07'),
-  mark,
+  mark: markArbitrary,
   notes: fc.string({ unit: fc.constantFrom(...CHARACTERS, ' ', '\n', '\t') }),
-  attempts: fc.array(attempt, { maxLength: 4 }),
+  attempts: fc.array(attemptArbitrary, { maxLength: 4 }),
   isDeleted: fc.constantFrom(false, false, true),
 });
 
-const spot = fc.record({
-  name: repeatedName,
-  features: fc.array(feature, { minLength: 1, maxLength: 3 }),
-  sessions: fc.array(session, { maxLength: 4 }),
+const spotArbitrary = fc.record({
+  name: repeatedNameArbitrary,
+  features: fc.array(featureArbitrary, { minLength: 1, maxLength: 3 }),
+  sessions: fc.array(sessionArbitrary, { maxLength: 4 }),
 });
 
-const spots = fc.array(spot, { minLength: 1, maxLength: 3 });
+const spotsArbitrary = fc.array(spotArbitrary, { minLength: 1, maxLength: 3 });
 
-type SpotValues = typeof spot extends fc.Arbitrary<infer Value> ? Value : never;
+type SpotValues = typeof spotArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 async function insertSpotValues(database: TestDatabase, values: SpotValues) {
   const spotId = await insertSpot(database, values.name);
@@ -131,7 +135,7 @@ async function expectCsvRoundTrip(source: TestDatabase) {
 
 function assertForRandomLogbooks(check: (database: TestDatabase) => Promise<void>) {
   return fc.assert(
-    fc.asyncProperty(spots, async (values) => check(await createLogbook(values))),
+    fc.asyncProperty(spotsArbitrary, async (values) => check(await createLogbook(values))),
     RUN_OPTIONS,
   );
 }
