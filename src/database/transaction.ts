@@ -30,8 +30,9 @@ export function createReader(connection: SqlConnection, instant: Date): Reader {
 
   async function selectOne<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row> {
     const row = await selectOptional<Row>(sql, parameters);
-    if (row === null)
+    if (row === null) {
       throw new Error(`no row for parameters ${JSON.stringify(parameters)}: ${sql}`);
+    }
     return row;
   }
 

@@ -42,8 +42,9 @@ export function parseJsonFile(kind: JsonFileKind, text: string): Record<string, 
 
   const actualKind = !record && findCsvHeader(text) ? CSV_FILE : findJsonFileKind(record);
   if (actualKind && actualKind !== kind) throw createWrongKindError(actualKind, kind);
-  if (!record || !actualKind)
+  if (!record || !actualKind) {
     throw new InvalidFileError(`This isn't a ${kind.noun} from this app.`);
+  }
 
   const { format, version, ...content } = record;
   if (typeof version === 'number' && version > kind.version) {

@@ -29,8 +29,9 @@ export function planTricks(attempts: PlannedAttempt[], context: ImportContext): 
     const difficulties = group.flatMap(({ attempt }) => attempt.difficulty ?? []);
     const stored = tricksByKey.get(key);
     if (stored) {
-      if (difficulties.some((value) => value !== stored.difficulty))
+      if (difficulties.some((value) => value !== stored.difficulty)) {
         contradictedTricks.push(stored);
+      }
       continue;
     }
     const name = group[0].attempt.trick.text;
