@@ -1,5 +1,6 @@
-import type { AttemptCounts, Feature, FeatureType, Risk } from './model';
+import type { AttemptCounts, Feature, FeatureType, Risk, Rounding, Stance, Units } from './model';
 import { formatCount } from './text';
+import type { TrickTrend } from './trick-trend';
 
 export const FEATURE_TYPE_LABELS: Record<FeatureType, string> = {
   box: 'Box',
@@ -17,6 +18,19 @@ export const RISK_LABELS: Record<Risk, string> = {
   high: 'High',
   extreme: 'Extreme',
 };
+
+export const TRICK_TREND_LABELS: Record<TrickTrend, string> = {
+  new: 'New',
+  learning: 'Learning',
+  holding: 'Holding',
+  slipping: 'Slipping',
+};
+
+export const STANCE_LABELS: Record<Stance, string> = { regular: 'Regular', goofy: 'Goofy' };
+
+export const UNITS_LABELS: Record<Units, string> = { metric: 'Metric', imperial: 'Imperial' };
+
+export const ROUNDING_LABELS: Record<Rounding, string> = { 0: '0 decimals', 1: '1 decimal' };
 
 export const SAVE_ERROR_MESSAGE = "Couldn't save, try again";
 export const READ_ERROR_MESSAGE = "Couldn't read your logbook";

@@ -1,10 +1,10 @@
 import { calculateBandProgress } from './bands';
 import { formatDate } from './dates';
 import { formatLandRate, formatPercentage } from './fraction';
+import { STANCE_LABELS } from './labels';
 import { MILESTONE_LABELS } from './milestone-labels';
 import { MILESTONE_KEYS } from './milestones';
 import type { Preferences, Rounding } from './model';
-import { STANCE_LABELS } from './preference-labels';
 import { formatSeasonDates } from './season';
 import type { SeasonReport } from './season-report';
 import { calculateStyleScore } from './style-score';

@@ -2,13 +2,6 @@ import type { AttemptCounts } from './model';
 
 export type TrickTrend = 'new' | 'learning' | 'holding' | 'slipping';
 
-export const TRICK_TREND_LABELS: Record<TrickTrend, string> = {
-  new: 'New',
-  learning: 'Learning',
-  holding: 'Holding',
-  slipping: 'Slipping',
-};
-
 /** The number of a trick's last attempts that count as recent. */
 export const TREND_WINDOW_SIZE = 10;
 

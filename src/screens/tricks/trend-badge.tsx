@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Badge } from '../../components/badge';
-import { TRICK_TREND_LABELS, type TrickTrend } from '../../domain/trick-trend';
+import { TRICK_TREND_LABELS } from '../../domain/labels';
+import type { TrickTrend } from '../../domain/trick-trend';
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/use-colors';
 
