@@ -1,7 +1,8 @@
 const nameCollator = new Intl.Collator('en', { numeric: true });
 
+/** Also removes NUL, which SQLite treats as the end of a text. */
 export function normalizeText(text: string): string {
-  return text.trim().normalize('NFC');
+  return text.replaceAll('\0', '').trim().normalize('NFC');
 }
 
 export function countCodePoints(text: string): number {

@@ -39,6 +39,7 @@ it.each([
   ['preferences', undefined, 'the settings section is missing'],
   ['preferences.seasonStartMonth', 13, 'the settings section has no valid seasonStartMonth'],
   ['spots.1.name', '  ', 'spot 2 has no valid name'],
+  ['spots.1.name', '\0Park', 'spot 2 has no valid name'],
   ['features.0.x', 1001, 'feature 1 has no valid x'],
   ['tricks.0.difficulty', '3', 'trick 1 has no valid difficulty'],
   ['sessions.0.date', '2026-02-30', 'session 1 has no valid date'],

@@ -14,6 +14,8 @@ export const isBoolean: Check = (value) => typeof value === 'boolean';
 export const isTimestamp: Check = (value) =>
   typeof value === 'string' && TIMESTAMP_PATTERN.test(value);
 
+const containsNul: Check = (value) => typeof value === 'string' && value.includes('\0');
+
 export function allowNull(check: Check): Check {
   return (value) => value === null || check(value);
 }
@@ -22,5 +24,8 @@ export function allowNull(check: Check): Check {
 export function createFieldCheck(schema: AnyObjectSchema, fieldName: string): Check {
   const field = reach(schema, fieldName);
   if (!(field instanceof Schema)) throw new Error(`fieldName ${fieldName} has no schema`);
-  return memoize((value) => field.isValidSync(value, { strict: true }) && field.isValidSync(value));
+  return memoize(
+    (value) =>
+      !containsNul(value) && field.isValidSync(value, { strict: true }) && field.isValidSync(value),
+  );
 }

@@ -37,8 +37,7 @@ export function createName(text: string): Name {
 }
 
 export function parseTextCell(text: string, schema: Schema): CellResult<string> {
-  // SQLite treats NUL as the end of a text.
-  const value = normalizeText(unescapeFormula(text).replaceAll('\0', ''));
+  const value = normalizeText(unescapeFormula(text));
   const message = findValidationError(schema, value);
   return message ? { reason: `${message}.` } : { value };
 }

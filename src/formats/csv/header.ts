@@ -56,6 +56,11 @@ export function findCsvHeader(text: string): CsvHeader | undefined {
 
 export function getValidCsvHeader(text: string): CsvHeader {
   const header = findCsvHeader(text);
+  if (!header && findCsvHeader(text.slice(0, SEARCH_LENGTH).replaceAll('"', ''))) {
+    throw new InvalidFileError(
+      `A row above the header starts with a quotation mark (") but doesn't end with one. Fix it and try again.`,
+    );
+  }
   const missingColumns = listMissingColumns(header?.columns ?? []);
   if (!header || missingColumns.length > 0) {
     throw new InvalidFileError(

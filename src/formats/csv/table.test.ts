@@ -21,6 +21,12 @@ it.each([
   expect(() => parseCsvTable(text)).toThrow('Row 3 has a cell that starts with a quotation mark');
 });
 
+it('names an unclosed quote in a title as the cause', () => {
+  const text = '"Best" season\ndate,trick,landed\n2027-01-02,Indy,yes';
+
+  expect(() => parseCsvTable(text)).toThrow('A row above the header starts with a quotation mark');
+});
+
 it('numbers rows as a spreadsheet does, across titles, empty rows and line breaks', () => {
   const { rows } = parseCsvTable(
     'My log\n\ndate,trick,landed,notes\n2027-01-02,Indy,yes,"a\nb"\n\n2027-01-02,Indy,no,',
