@@ -10,7 +10,7 @@ const MAX_CHART_SESSION_COUNT = 20;
 export type TrickSession = AttemptCounts & { date: IsoDate };
 
 export type TrickFeature = AttemptCounts &
-  Pick<Feature, 'id' | 'name' | 'type' | 'risk'> & { spotName: string };
+  Pick<Feature, 'id' | 'name' | 'type' | 'risk' | 'retiredAt'> & { spotName: string };
 
 export type TrickDetails = {
   trick: TrickStats;
@@ -36,7 +36,7 @@ async function listTrickSessions(reader: Reader, trickId: string): Promise<Trick
 function listTrickFeatures(reader: Reader, trickId: string): Promise<TrickFeature[]> {
   return reader.selectAll(
     // CROSS JOIN fixes the loop order, so that attemptByFeatureAndTrick covers the attempts.
-    `SELECT feature.id, name, type, risk,
+    `SELECT feature.id, name, type, risk, retiredAt,
        (SELECT name FROM spot WHERE id = feature.spotId) AS spotName,
        count(*) AS attemptCount, sum(landed) AS landingCount
      FROM feature CROSS JOIN attempt ON featureId = feature.id AND trickId = ?

@@ -10,10 +10,11 @@ import { usePreferences } from '../../queries/preferences';
 
 export function FeatureLandRateRow({ feature }: { feature: TrickFeature }): ReactNode {
   const { rounding } = usePreferences();
+  const summary = `${formatLandingCount(feature)} · ${feature.spotName}`;
   return (
     <ListRow
       title={feature.name}
-      subtitle={`${formatLandingCount(feature)} · ${feature.spotName}`}
+      subtitle={feature.retiredAt === null ? summary : `${summary} · retired`}
       leading={<FeatureIcon type={feature.type} risk={feature.risk} />}
       trailing={<Text variant="headline">{formatLandRate(feature, rounding)}</Text>}
     />
