@@ -12,6 +12,7 @@ export function formatScoreComparison(
   const differenceSteps = roundScoreToSteps(score, rounding) - previousSteps;
   const baseline = `${formatSteps(previousSteps, rounding)} in ${previous.seasonLabel}`;
   if (differenceSteps === 0) return `Level with ${baseline}`;
+  if (score.numerator === 0) return `Score to beat: ${baseline}`;
   const direction = differenceSteps > 0 ? 'Up' : 'Down';
   return `${direction} ${formatSteps(Math.abs(differenceSteps), rounding)} from ${baseline}`;
 }
