@@ -80,16 +80,18 @@ export function TrickTile({ trick }: { trick: TrickStats }): ReactNode {
         </Animated.View>
       </Touchable>
       {isFlipped && (
-        <Touchable
-          accessibilityLabel="Details"
-          accessibilityHint={trick.name}
-          onPress={() => router.navigate(`/tricks/${trick.id}`)}
-          style={styles.link}
-        >
-          <Text variant="label" color="onAccent">
-            Details ›
-          </Text>
-        </Touchable>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.linkFace, backStyle]}>
+          <Touchable
+            accessibilityLabel="Details"
+            accessibilityHint={trick.name}
+            onPress={() => router.navigate(`/tricks/${trick.id}`)}
+            style={styles.link}
+          >
+            <Text variant="label" color="onAccent">
+              Details ›
+            </Text>
+          </Touchable>
+        </Animated.View>
       )}
     </View>
   );
@@ -108,5 +110,7 @@ const styles = StyleSheet.create({
   },
   // Both faces stay in the layout, so that the tile is as tall as the taller one.
   back: { marginLeft: '-100%', paddingBottom: TOUCH_TARGET.regular - SPACING.sm },
+  // A screen reader cannot reach a nested button, so the link is on a transparent second back face.
+  linkFace: { backfaceVisibility: 'hidden', pointerEvents: 'box-none' },
   link: { position: 'absolute', left: 0, bottom: 0, paddingHorizontal: SPACING.md },
 });

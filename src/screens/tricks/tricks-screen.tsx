@@ -6,9 +6,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
-import { ChipGroup } from '../../components/form/chip-group';
 import { QueryContent } from '../../components/query-content';
 import { ScreenHeader } from '../../components/screen-header';
+import { SegmentedControl } from '../../components/segmented-control';
 import { VirtualList } from '../../components/virtual-list';
 import type { TrickStats } from '../../database/tricks';
 import { searchTricks } from '../../domain/trick-search';
@@ -38,9 +38,9 @@ function TrickGrid({ tricks }: { tricks: TrickStats[] }): ReactNode {
   const visibleTricks = searchTricks(sortTricks(tricks, sortKey), searchText);
   return (
     <>
-      <View style={styles.controls}>
-        <TrickSearchField value={searchText} onChangeText={setSearchText} />
-        <ChipGroup
+      <TrickSearchField value={searchText} onChangeText={setSearchText} />
+      <View style={styles.sort}>
+        <SegmentedControl
           label="Sort by"
           values={TRICK_SORT_KEYS}
           selectedValue={sortKey}
@@ -73,12 +73,14 @@ function TrickGrid({ tricks }: { tricks: TrickStats[] }): ReactNode {
 }
 
 export function TricksScreen(): ReactNode {
+  const query = useTrickStats();
+  const subtitle = query.data?.length === 0 ? undefined : 'All-time · tap a tile to flip it';
   return (
     <>
-      <ScreenHeader title="Tricks" subtitle="All-time · tap a tile to flip it">
+      <ScreenHeader title="Tricks" subtitle={subtitle}>
         <Button label="Add trick" variant="tonal" size="compact" onPress={openTrickForm} />
       </ScreenHeader>
-      <QueryContent query={useTrickStats()}>
+      <QueryContent query={query}>
         {(tricks) =>
           tricks.length === 0 ? (
             <EmptyState
@@ -97,6 +99,6 @@ export function TricksScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  sort: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   grid: { paddingHorizontal: SPACING.lg - TILE_MARGIN, paddingBottom: SPACING.md },
 });
