@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
+import { View, type ViewInstance } from 'react-native';
 
+import { SPACING } from '../../theme/dimensions';
 import { ErrorText } from '../error-text';
-import { Column } from '../flex';
 import { Text } from '../text';
+import { InvalidFieldsContext } from './invalid-fields-context';
 
 export type FieldProps = { label: string; hint?: string; error?: string };
 
@@ -13,8 +15,19 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  const invalidFields = use(InvalidFieldsContext);
+  const viewRef = useRef<ViewInstance>(null);
+  useEffect(() => {
+    const view = viewRef.current;
+    if (!error || !view || !invalidFields) return undefined;
+    invalidFields.add(view);
+    return () => {
+      invalidFields.delete(view);
+    };
+  }, [error, invalidFields]);
+
   return (
-    <Column gap="sm">
+    <View ref={viewRef} style={{ gap: SPACING.sm }}>
       <Text aria-hidden variant="label" color="secondaryText">
         {label}
       </Text>
@@ -25,6 +38,6 @@ export function Field({
         </Text>
       ) : null}
       <ErrorText message={error} />
-    </Column>
+    </View>
   );
 }
