@@ -64,3 +64,29 @@ test('a pinch zooms the map', async ({ page }) => {
 
   await expect.poll(() => getMarkerDistance(page)).toBeGreaterThan(2 * initialDistance);
 });
+
+test('a feature placed at the edge of the view is still visible after Done', async ({ page }) => {
+  await createFirstSpot(page);
+  await tapButton(page, 'Edit layout');
+  await tapChip(page, 'Rail');
+  await page.getByTestId('map-canvas').tap({ position: { x: 10, y: 200 } });
+  await expect(getButton(page, /^Rail 1/)).toBeVisible();
+
+  await tapButton(page, 'Done');
+
+  await expect(getButton(page, /^Rail 1/)).toBeInViewport({ ratio: 1 });
+});
+
+test('a zoomed-in map stays zoomed in when Edit layout opens', async ({ page }) => {
+  await page.goto('/?dataset=sample');
+  const initialDistance = await getMarkerDistance(page);
+  await swipeFingers(page, [
+    [150, 50],
+    [240, 340],
+  ]);
+
+  await tapButton(page, 'Edit layout');
+  await tapChip(page, 'Rail');
+
+  expect(await getMarkerDistance(page)).toBeGreaterThan(1.5 * initialDistance);
+});

@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     paddingHorizontal: SPACING.sm,
   },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  // The free space pads the label, so a row of buttons wraps only when the labels need it.
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
 });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { insertFeature, insertSpot } from '../../../test/factories';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase } from '../../../test/test-database';
+import { pressButton } from '../../../test/user-actions';
 import { retireFeature } from '../../database/features';
 
 it('groups retired features by season, latest retirement first', async () => {
@@ -28,4 +29,15 @@ it('groups retired features by season, latest retirement first', async () => {
     'Retired in 2025–26',
     'Box 1',
   ]);
+});
+
+it('opens from a map whose features are all retired', async () => {
+  const database = await createTestDatabase();
+  const featureId = await insertFeature(database);
+  await database.write((transaction) => retireFeature(transaction, featureId));
+  await renderApp(database);
+
+  await pressButton('See 1 retired feature');
+
+  expect(await screen.findByRole('button', { name: 'Bring back' })).toBeOnTheScreen();
 });

@@ -111,3 +111,8 @@ export function fitCamera(canvasPoints: Point[], viewport: Size): Camera {
   const zoom = clampNumber(scale / getCanvasScale(1, viewport), MIN_ZOOM, MAX_FIT_ZOOM);
   return panCamera({ x: horizontal.center, y: vertical.center, zoom }, { x: 0, y: 0 }, viewport);
 }
+
+export function isPointVisible(canvasPoint: Point, camera: Camera, viewport: Size): boolean {
+  const { x, y } = convertToScreen(canvasPoint, camera, viewport);
+  return x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
+}

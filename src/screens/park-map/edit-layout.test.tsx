@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { insertFeature } from '../../../test/factories';
+import { insertFeature, insertSpot } from '../../../test/factories';
 import { dragOnMap, tapMap } from '../../../test/map-gestures';
 import { renderApp } from '../../../test/render-app';
 import { createTestDatabase } from '../../../test/test-database';
@@ -35,6 +35,16 @@ async function undoLastEdit() {
   await screen.findByRole('button', { name: 'Undo', disabled: false });
   await pressButton('Undo');
 }
+
+it('opens from the card on an empty map', async () => {
+  const database = await createTestDatabase();
+  await insertSpot(database);
+  await renderApp(database);
+
+  await pressButton('Draw your park');
+
+  expect(screen.getByRole('radio', { name: 'Kinked rail' })).toBeOnTheScreen();
+});
 
 it('places a feature with a default name, size and risk at the tapped position', async () => {
   const { database } = await openEditLayout();

@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
   },
   shape: {
     position: 'absolute',
-    padding: SPACING.sm,
+    padding: SPACING.xs,
     borderWidth: 4,
     borderRadius: RADIUS.card,
     borderColor: 'transparent',

@@ -1,14 +1,15 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { type SharedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
 import type { SpotFeature } from '../../database/features';
-import { convertToScreen, fitCamera, type Size } from './camera';
+import type { Size } from './camera';
 import { CanvasBoundary } from './canvas-boundary';
 import { ContourLines } from './contour-lines';
 import { FeatureMarker } from './feature-marker';
 import { calculateLabelMinZooms } from './label-layout';
+import { useCamera } from './use-camera';
 import { type FeatureDrag, type MapHandlers, useMapGestures } from './use-map-gestures';
 import { ZoomControls } from './zoom-controls';
 
@@ -27,30 +28,19 @@ function MeasuredCanvas({
   onDragEnd,
 }: MapCanvasProps & { viewport: Size }): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const camera = useSharedValue(fitCamera(features, viewport));
+  const camera = useCamera(features, viewport);
   // Styles that depend only on the zoom read this, so that a pan does not recompute them.
   const zoom = useDerivedValue(() => camera.get().zoom);
   const gesture = useMapGestures({ features, viewport, camera, drag, onTap, onDragEnd });
   const labelMinZooms = calculateLabelMinZooms(features, viewport, fontScale);
-
-  // The feature form positions a new feature on any free part of the canvas, visible or not.
-  const [newestFeature] = [...features].sort((first, second) =>
-    first.addedAt < second.addedAt ? 1 : -1,
-  );
-  const revealNewestFeature = useEffectEvent(() => {
-    if (!newestFeature) return;
-    const { x, y } = convertToScreen(newestFeature, camera.get(), viewport);
-    const isVisible = x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
-    if (!isVisible) camera.set(fitCamera(features, viewport));
-  });
-  useEffect(() => revealNewestFeature(), [newestFeature?.id]);
+  const isEditing = onDragEnd !== undefined;
 
   return (
     <>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.canvas}>
           <ContourLines camera={camera} viewport={viewport} />
-          {onDragEnd && <CanvasBoundary camera={camera} viewport={viewport} />}
+          {isEditing && <CanvasBoundary camera={camera} viewport={viewport} />}
           {features.map((feature) => (
             <FeatureMarker
               key={feature.id}
@@ -66,7 +56,9 @@ function MeasuredCanvas({
           ))}
         </View>
       </GestureDetector>
-      <ZoomControls camera={camera} viewport={viewport} features={features} />
+      {(isEditing || features.length > 0) && (
+        <ZoomControls camera={camera} viewport={viewport} features={features} />
+      )}
     </>
   );
 }

@@ -46,13 +46,17 @@ export function MapFooter({
         <Button
           label="New session"
           variant="outline"
-          grow
           onPress={() => openSpotScreen('/session-form')}
         />
         {hasFeatures ? (
           <Button label="Quick log" grow onPress={() => openSpotScreen('/quick-log')} />
         ) : (
-          <Button label="Add a feature" grow onPress={() => openSpotScreen('/feature-form')} />
+          <Button
+            label="Add a feature"
+            variant="tonal"
+            grow
+            onPress={() => openSpotScreen('/feature-form')}
+          />
         )}
       </ActionBar>
     </>

@@ -9,6 +9,7 @@ import { usePreferences } from '../../queries/preferences';
 import { useColors } from '../../theme/use-colors';
 import { formatSpotSummary } from '../spot-library/format-spot-summary';
 import { EditorPanel } from './editor-panel';
+import { EmptyMapCard } from './empty-map-card';
 import { MapCanvas } from './map-canvas';
 import { MapFooter } from './map-footer';
 import { MapHint } from './map-hint';
@@ -16,16 +17,20 @@ import { type LayoutEditor, useLayoutEditor } from './use-layout-editor';
 
 const SWITCH_SPOT_ACTION = {
   accessibilityHint: 'Opens the spot library',
-  onPress: () => router.navigate('/spots'),
+  onPress: () => router.navigate('/spots?mode=switch'),
 };
 
 function openFeatureSheet(featureId: string | null): void {
   if (featureId) router.navigate(`/features/${featureId}`);
 }
 
-function getEditorHint({ paletteType, selectedFeature }: LayoutEditor): string {
+function getEditorHint(
+  { paletteType, selectedFeature }: LayoutEditor,
+  hasFeatures: boolean,
+): string {
   if (paletteType) return 'Now tap the map where it stands';
   if (selectedFeature) return 'Drag it, or use the arrows';
+  if (!hasFeatures) return 'Pick a risk and a type below';
   return 'Pick a type to add, or tap a feature to change it';
 }
 
@@ -38,6 +43,7 @@ export function ParkMap({
   const { rounding } = usePreferences();
   const [isEditing, setIsEditing] = useState(false);
   const editor = useLayoutEditor(spot.id, features);
+  const hasFeatures = features.length > 0;
 
   function toggleEditing(): void {
     editor.resetEditor();
@@ -66,15 +72,15 @@ export function ParkMap({
           onTap={isEditing ? editor.handleTap : openFeatureSheet}
           onDragEnd={isEditing ? editor.handleDragEnd : undefined}
         />
-        {isEditing && <MapHint text={getEditorHint(editor)} />}
-        {!isEditing && features.length === 0 && (
-          <MapHint text="Fresh snow. Draw your park in Edit layout." />
+        {isEditing && <MapHint text={getEditorHint(editor, hasFeatures)} />}
+        {!isEditing && !hasFeatures && (
+          <EmptyMapCard spotId={spot.id} onStartEditing={toggleEditing} />
         )}
       </Column>
       {isEditing ? (
         <EditorPanel spotId={spot.id} editor={editor} />
       ) : (
-        <MapFooter spotId={spot.id} hasFeatures={features.length > 0} />
+        <MapFooter spotId={spot.id} hasFeatures={hasFeatures} />
       )}
     </>
   );

@@ -21,7 +21,9 @@ import { useServices } from '../../services/services-context';
 import { SPACING } from '../../theme/dimensions';
 import { formatSpotSummary } from './format-spot-summary';
 
-export function SpotCard({ spot, rounding }: { spot: SpotSummary; rounding: Rounding }): ReactNode {
+type SpotCardProps = { spot: SpotSummary; rounding: Rounding; onActivated?: () => void };
+
+export function SpotCard({ spot, rounding, onActivated }: SpotCardProps): ReactNode {
   const { shareFile, showToast } = useServices();
   const confirmDeletion = useConfirmDeletion();
   const activateSpot = useActivateSpot();
@@ -62,7 +64,7 @@ export function SpotCard({ spot, rounding }: { spot: SpotSummary; rounding: Roun
             {...actionProps}
             label="Set active"
             variant="plain"
-            onPress={() => activateSpot.mutate(spot.id)}
+            onPress={() => activateSpot.mutate(spot.id, { onSuccess: onActivated })}
           />
         )}
         <Button

@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,10 @@ import { SPACING } from '../../theme/dimensions';
 import { NoSpotsState } from './no-spots-state';
 import { SpotCard } from './spot-card';
 
+/** With the parameter `mode=switch`, activating a spot returns to the previous screen. */
 export function SpotLibraryScreen(): ReactNode {
+  const { mode } = useLocalSearchParams<{ mode?: 'switch' }>();
+  const onActivated = mode === 'switch' ? () => router.back() : undefined;
   const { rounding } = usePreferences();
   return (
     <>
@@ -30,7 +33,7 @@ export function SpotLibraryScreen(): ReactNode {
                 keyExtractor={(spot) => spot.id}
                 renderItem={({ item }) => (
                   <View style={styles.item}>
-                    <SpotCard spot={item} rounding={rounding} />
+                    <SpotCard spot={item} rounding={rounding} onActivated={onActivated} />
                   </View>
                 )}
                 ListFooterComponent={
