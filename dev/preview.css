@@ -18,6 +18,14 @@ textarea {
   outline: none;
 }
 
+/* A phone breaks a word that is wider than its container, and does not shrink the icon beside it. */
+body [dir='auto'] {
+  overflow-wrap: anywhere;
+}
+svg {
+  flex-shrink: 0;
+}
+
 @media (min-width: 600px) {
   html {
     background: light-dark(#c9d3df, #05090f);

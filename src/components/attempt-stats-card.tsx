@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { formatLandRate, NO_VALUE_LABEL } from '../domain/fraction';
 import type { AttemptStats, Rounding } from '../domain/model';
+import { SPACING } from '../theme/dimensions';
 import { Card } from './card';
 import { Column, Row } from './flex';
 import { Text } from './text';
+
+/** In dp. In a narrower window, four large figures run together. */
+const MIN_WIDTH_FOR_LARGE_FIGURES = 360;
 
 export function AttemptStatsCard({
   stats,
@@ -13,6 +18,8 @@ export function AttemptStatsCard({
   stats: AttemptStats;
   rounding: Rounding;
 }): ReactNode {
+  const { width } = useWindowDimensions();
+  const figureVariant = width >= MIN_WIDTH_FOR_LARGE_FIGURES ? 'figure' : 'headline';
   const figures = [
     { label: 'Attempts', value: stats.attemptCount },
     { label: 'Landings', value: stats.landingCount },
@@ -20,11 +27,11 @@ export function AttemptStatsCard({
     { label: 'Best mark', value: stats.bestMark ?? NO_VALUE_LABEL },
   ];
   return (
-    <Card>
-      <Row gap="xs" justify="space-between" wrap>
+    <Card style={{ paddingHorizontal: SPACING.sm }}>
+      <Row gap="xs" justify="space-around" wrap>
         {figures.map(({ label, value }) => (
           <Column key={label} accessible accessibilityLabel={`${label}: ${value}`} align="center">
-            <Text variant="figure">{value}</Text>
+            <Text variant={figureVariant}>{value}</Text>
             <Text variant="small" color="secondaryText">
               {label}
             </Text>

@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -5,13 +6,18 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/dimensions';
 import { useColors } from '../theme/use-colors';
-import { Button } from './button';
+import { IconButton } from './icon-button';
 import { ScreenHeader } from './screen-header';
 
-type PickerModalProps = { title: string; onClose: () => void; children: ReactNode };
+type PickerModalProps = {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children: ReactNode;
+};
 
 /** A sheet that is open while it is mounted. The screen below it keeps its focus and state. */
-export function PickerModal({ title, onClose, children }: PickerModalProps): ReactNode {
+export function PickerModal({ title, subtitle, onClose, children }: PickerModalProps): ReactNode {
   const colors = useColors();
   return (
     <Modal
@@ -24,8 +30,8 @@ export function PickerModal({ title, onClose, children }: PickerModalProps): Rea
       <SafeAreaProvider style={{ backgroundColor: colors.background }}>
         <SafeAreaView aria-modal style={styles.fill}>
           <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.content}>
-            <ScreenHeader title={title}>
-              <Button label="Close" variant="tonal" size="compact" onPress={onClose} />
+            <ScreenHeader title={title} subtitle={subtitle}>
+              <IconButton label="Close" icon={X} isFilled onPress={onClose} />
             </ScreenHeader>
             {children}
           </KeyboardAvoidingView>

@@ -37,5 +37,5 @@ it('says what to do when every feature is too risky', async () => {
   await renderApp(database, '/style');
 
   expect(await screen.findByText(/too big a step/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Add a feature' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Review features' })).toBeOnTheScreen();
 });

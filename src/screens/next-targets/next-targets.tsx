@@ -15,7 +15,7 @@ function TargetList({ spot, targets, emptyCause }: NextTargetsData): ReactNode {
   return (
     <>
       <Text variant="caption" color="secondaryText">
-        {`What one landing at ${spot.name} is worth. Tap a target to add it to your line.`}
+        {`Tap one to add it to your line at ${spot.name}. The number is what one landing does to your score.`}
       </Text>
       {targets.map((target) => (
         <TargetCard key={target.trick.name} target={target} />

@@ -29,18 +29,19 @@ export function NoSpotCard(): ReactNode {
 }
 
 export function NoTargetsCard({ cause, spot }: { cause: NoTargetsCause; spot: Spot }): ReactNode {
-  const addFeature = { actionLabel: 'Add a feature', href: `/feature-form?spotId=${spot.id}` };
   const prompts: Record<NoTargetsCause, PromptCardProps> = {
     noFeatures: {
       message: `${spot.name} has no features on its map. Add the ones you ride, starting with a low-risk box or jump.`,
-      ...addFeature,
+      actionLabel: 'Add a feature',
+      href: `/feature-form?spotId=${spot.id}`,
     },
     noAllowedFeature: {
-      message: `Every feature at ${spot.name} is too big a step from what you have logged. Add a low-risk one, or log what you already land here.`,
-      ...addFeature,
+      message: `Every feature at ${spot.name} is too big a step from what you have logged. Set the easy ones to low risk, or log what you already land here.`,
+      actionLabel: 'Review features',
+      href: `/features?spotId=${spot.id}`,
     },
     noAllowedTrick: {
-      message: `Nothing new is within safe reach at ${spot.name} yet. Repeat your tricks: landing one half the time over 4 or more attempts opens up the next.`,
+      message: `Nothing new is within safe reach at ${spot.name} yet. Keep riding your tricks: a land rate of 50% over 4 or more attempts opens up harder ones.`,
       actionLabel: 'Open Quick log',
       href: `/quick-log?spotId=${spot.id}`,
     },

@@ -66,17 +66,19 @@ function PendingRow({
   );
 }
 
+/** Achieved milestones come first, so that those still to reach are together. */
 export function MilestoneList({ report }: { report: SeasonReport }): ReactNode {
+  const { season, milestoneDates } = report;
+  const pendingKeys = MILESTONE_KEYS.filter((key) => !milestoneDates[key]);
   return (
-    <ListSection title={`Milestones in ${report.season.label}`}>
+    <ListSection title={`Milestones in ${season.label}`}>
       {MILESTONE_KEYS.map((key) => {
-        const date = report.milestoneDates[key];
-        return date ? (
-          <AchievedRow key={key} milestoneKey={key} date={date} />
-        ) : (
-          <PendingRow key={key} milestoneKey={key} report={report} />
-        );
+        const date = milestoneDates[key];
+        return date ? <AchievedRow key={key} milestoneKey={key} date={date} /> : null;
       })}
+      {pendingKeys.map((key) => (
+        <PendingRow key={key} milestoneKey={key} report={report} />
+      ))}
     </ListSection>
   );
 }

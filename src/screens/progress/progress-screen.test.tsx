@@ -130,6 +130,17 @@ describe('milestones', () => {
     expect(rows[10]).toHaveTextContent(/^Signature bag/);
   });
 
+  it('lists the achieved ones before the others', async () => {
+    const featureId = await insertFeature(database);
+    await insertSession(database, { attempts: [{ featureId, landed: false }] });
+
+    await renderApp(database, '/progress');
+
+    const rows = await screen.findAllByLabelText(/achieved/);
+    expect(rows[3]).toHaveAccessibleName(/^Full coverage, achieved/);
+    expect(rows[4]).toHaveAccessibleName(/^First landing, not achieved/);
+  });
+
   it('shows the progress towards one that is not achieved', async () => {
     const featureId = await insertFeature(database);
     await insertSession(database, {

@@ -18,7 +18,8 @@ export function NewRowPicker({ spotId, onClose }: NewRowPickerProps): ReactNode 
   const [feature, setFeature] = useState<Feature | null>(null);
   return (
     <PickerModal
-      title={feature ? `Pick a trick for ${feature.name}` : 'Pick a feature'}
+      title={feature ? 'Pick a trick' : 'Pick a feature'}
+      subtitle={feature ? `For ${feature.name}` : undefined}
       onClose={onClose}
     >
       {addRow.isError && (

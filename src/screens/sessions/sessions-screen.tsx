@@ -50,7 +50,7 @@ export function SessionsScreen(): ReactNode {
               sessions.length === 0 && drafts.length === 0 ? (
                 <EmptyState
                   icon={CalendarDays}
-                  title={season ? `No sessions in ${season.label}` : 'No sessions yet'}
+                  title={season ? 'No sessions in this season' : 'No sessions yet'}
                   message="Every day you log shows up here, ready to edit."
                   action={NEW_SESSION_ACTION}
                 />

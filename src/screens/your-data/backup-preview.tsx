@@ -101,10 +101,10 @@ function ReplacementPreview(props: BackupPreviewProps): ReactNode {
       {(counts) =>
         hasRecords(counts) ? (
           <RestoreForm {...formProps} onBackUp={backUp}>
-            <LogbookFigures counts={counts} />
             <Text variant="caption" color="danger">
               {"Your whole logbook and your settings are replaced. That can't be undone."}
             </Text>
+            <LogbookFigures counts={counts} />
           </RestoreForm>
         ) : (
           <RestoreForm {...formProps}>
