@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { insertFeature, insertSpot, setPreferences } from '../../../test/factories';
 import { renderApp } from '../../../test/render-app';
@@ -35,6 +36,17 @@ it('shows a field error for a length outside the limits', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Enter a number from 0.5 to 60 m')).toBeOnTheScreen();
+});
+
+it('announces a field error to screen readers', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await openNewFeatureForm();
+  await fillField('Name', '');
+
+  await pressButton('Save');
+
+  await screen.findByText('Enter a name');
+  expect(announce).toHaveBeenCalledWith('Enter a name');
 });
 
 it('stays filled after a failed save', async () => {

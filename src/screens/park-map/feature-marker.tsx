@@ -84,8 +84,10 @@ export function FeatureMarker({
       aria-selected={isSelected}
       accessibilityLabel={`${feature.name}, ${formatTypeAndRisk(feature)}`}
       accessibilityHint={feature.isRidden ? 'Ridden' : 'Not ridden yet'}
-      accessibilityActions={[{ name: 'activate' }]}
+      accessibilityActions={[{ name: 'activate', label: 'Select' }]}
+      // A double tap is an action for TalkBack and a tap for VoiceOver.
       onAccessibilityAction={onActivate}
+      onAccessibilityTap={onActivate}
       style={[styles.marker, positionStyle]}
     >
       <Animated.View

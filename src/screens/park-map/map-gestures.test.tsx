@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { insertFeature } from '../../../test/factories';
 import { dragOnMap, pinchMap, tapMap } from '../../../test/map-gestures';
@@ -36,3 +36,14 @@ it('zooms about the fingers', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Middle' })).toBeOnTheScreen();
 });
+
+it.each(['accessibilityAction', 'accessibilityTap'])(
+  "opens a feature on a screen reader's %s",
+  async (eventName) => {
+    await openMapWithThreeFeatures();
+
+    await fireEvent(screen.getByRole('button', { name: /^Right/ }), eventName);
+
+    expect(await screen.findByRole('heading', { name: 'Right' })).toBeOnTheScreen();
+  },
+);
