@@ -14,6 +14,12 @@ export type SpotFeature = Feature & { isRidden: boolean };
 /** Without a `placement`, the feature gets a free position on the map. */
 export type NewFeature = FeatureProperties & { spotId: string; placement?: FeaturePlacement };
 
+/** `getChange` receives the stored placement, so that queued updates build on each other. */
+export type PlacementUpdate = {
+  id: string;
+  getChange: (stored: FeaturePlacement) => Partial<FeaturePlacement>;
+};
+
 const FEATURE_COLUMNS = [
   'id',
   'spotId',
@@ -95,17 +101,26 @@ export async function updateFeature(
   }
 }
 
+/** Resolves to the previous placement. */
 export async function updateFeaturePlacement(
   transaction: Transaction,
-  input: FeaturePlacement & { id: string },
-): Promise<void> {
-  const { x, y, rotation } = featurePlacementSchema.validateSync(input);
+  { id, getChange }: PlacementUpdate,
+): Promise<FeaturePlacement> {
+  const stored = await transaction.selectOne<FeaturePlacement>(
+    'SELECT x, y, rotation FROM feature WHERE id = ?',
+    [id],
+  );
+  const { x, y, rotation } = featurePlacementSchema.validateSync({
+    ...stored,
+    ...getChange(stored),
+  });
   await transaction.execute('UPDATE feature SET x = ?, y = ?, rotation = ? WHERE id = ?', [
     x,
     y,
     rotation,
-    input.id,
+    id,
   ]);
+  return stored;
 }
 
 /** Takes the feature off the map and out of Quick log. Its attempts and all milestones remain. */

@@ -8,6 +8,7 @@ import {
   deleteFeature,
   listSpotFeatures,
   type NewFeature,
+  type PlacementUpdate,
   restoreFeature,
   retireFeature,
   type SpotFeature,
@@ -40,7 +41,7 @@ export function useUpdateFeature(): Mutation<FeatureProperties & { id: string }>
   return useDatabaseMutation(updateFeature);
 }
 
-export function useUpdateFeaturePlacement(): Mutation<FeaturePlacement & { id: string }> {
+export function useUpdateFeaturePlacement(): Mutation<PlacementUpdate, FeaturePlacement> {
   return useDatabaseMutation(updateFeaturePlacement);
 }
 

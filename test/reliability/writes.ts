@@ -98,7 +98,7 @@ export const WRITES: Write[] = [
 
   defineWrite(createFeature, ({ spotId }) => ({ ...RAIL, spotId })),
   defineWrite(updateFeature, ({ featureId }) => ({ ...RAIL, id: featureId })),
-  defineWrite(updateFeaturePlacement, ({ featureId: id }) => ({ id, x: 1, y: 2, rotation: 3 })),
+  defineWrite(updateFeaturePlacement, ({ featureId: id }) => ({ id, getChange: () => ({ x: 1 }) })),
   defineWrite(retireFeature, ({ featureId }) => featureId),
   defineWrite(restoreFeature, ({ retiredFeatureId }) => retiredFeatureId),
   defineWrite(deleteFeature, ({ featureId }) => featureId),

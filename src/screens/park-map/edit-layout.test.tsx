@@ -3,9 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { insertFeature, insertSpot } from '../../../test/factories';
 import { dragOnMap, tapMap } from '../../../test/map-gestures';
 import { renderApp } from '../../../test/render-app';
-import { createTestDatabase } from '../../../test/test-database';
+import { createTestDatabase, pauseDatabase } from '../../../test/test-database';
 import {
   layOutMap,
+  openTab,
   pressButton,
   pressConfirmationAction,
   selectChip,
@@ -95,6 +96,28 @@ it.each([
   await pressButton(buttonName);
 
   await expectFeatures(database, [expectedPlacement]);
+});
+
+it('applies every press that arrives before the first is saved', async () => {
+  const { database } = await openEditLayout();
+  await tapMap(BOX_ON_SCREEN);
+  const resumeDatabase = pauseDatabase(database);
+
+  for (const name of ['Move right', 'Rotate right', 'Rotate right']) await pressButton(name);
+  resumeDatabase();
+
+  await expectFeatures(database, [{ x: 520, rotation: 30 }]);
+});
+
+it('has nothing to undo after a visit to another screen', async () => {
+  await openEditLayout();
+  await dragOnMap(BOX_ON_SCREEN, { x: 250, y: 300 });
+  await screen.findByRole('button', { name: 'Undo', disabled: false });
+
+  await openTab('More');
+  await openTab('Map');
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 
 it('undoes a move', async () => {

@@ -40,7 +40,22 @@ export function SelectionToolbar({
   feature: Feature;
   editor: LayoutEditor;
 }): ReactNode {
-  const { requestDeletion } = useFeatureRemoval(feature, editor.clearSelection);
+  const { requestDeletion } = useFeatureRemoval(feature, editor.resetEditor);
+
+  function rotateFeature(degrees: number): void {
+    editor.updatePlacement({
+      id: feature.id,
+      getChange: ({ rotation }) => ({ rotation: (rotation + degrees) % 360 }),
+    });
+  }
+
+  function moveFeature(deltaX: number, deltaY: number): void {
+    editor.updatePlacement({
+      id: feature.id,
+      getChange: ({ x, y }) => clampToCanvas({ x: x + deltaX, y: y + deltaY }),
+    });
+  }
+
   return (
     <>
       <Row style={styles.actions}>
@@ -71,9 +86,7 @@ export function SelectionToolbar({
             label={label}
             icon={icon}
             isFilled
-            onPress={() =>
-              editor.changePlacement(feature, { rotation: (feature.rotation + degrees) % 360 })
-            }
+            onPress={() => rotateFeature(degrees)}
           />
         ))}
         {MOVES.map(({ label, icon, deltaX, deltaY }) => (
@@ -82,12 +95,7 @@ export function SelectionToolbar({
             label={label}
             icon={icon}
             isFilled
-            onPress={() =>
-              editor.changePlacement(
-                feature,
-                clampToCanvas({ x: feature.x + deltaX, y: feature.y + deltaY }),
-              )
-            }
+            onPress={() => moveFeature(deltaX, deltaY)}
           />
         ))}
       </Row>

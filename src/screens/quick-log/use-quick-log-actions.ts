@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
+import { useActionHistory } from '../../components/use-action-history';
 import type { QuickLogRow } from '../../domain/quick-log';
 import {
   useAddQuickLogRow,
@@ -10,7 +11,6 @@ import {
 } from '../../queries/quick-log';
 import type { HapticKind } from '../../services/services';
 import { describeAction, type QuickLogAction } from './quick-log-action';
-import { useActionHistory } from './use-action-history';
 
 export type QuickLogActions = {
   lastAction: QuickLogAction | undefined;
@@ -23,7 +23,7 @@ export type QuickLogActions = {
 };
 
 export function useQuickLogActions(spotId: string): QuickLogActions {
-  const { lastAction, hasLastWriteFailed, enqueueWrite } = useActionHistory();
+  const { lastAction, hasLastWriteFailed, enqueueWrite } = useActionHistory<QuickLogAction>();
   // mutateAsync keeps its identity between renders, and so do the callbacks that the rows receive.
   const { mutateAsync: logAttempts } = useLogAttempts();
   const { mutateAsync: undoLoggedBatch } = useUndoLoggedBatch();
