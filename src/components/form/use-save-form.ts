@@ -26,7 +26,7 @@ type SaveFormOptions<Values> = {
 export type FormSubmission = { submit: () => Promise<void>; submitError: string | undefined };
 
 export type SaveForm<Values> = FormSubmission &
-  Pick<FormikProps<Values>, 'values' | 'errors' | 'dirty' | 'setValues'> & {
+  Pick<FormikProps<Values>, 'values' | 'errors' | 'setValues'> & {
     hasUnsavedChanges: boolean;
     setField: <Name extends keyof Values & string>(name: Name, value: Values[Name]) => void;
   };
@@ -82,6 +82,9 @@ export function useSaveForm<Values extends FormikValues>({
   const hasUnsavedChanges =
     (dirty || isInitiallyUnsaved) && status !== 'saved' && status !== 'discarded';
   usePreventRemove(hasUnsavedChanges, ({ repeat }) => {
+    // A save that has started cannot be discarded, and it leaves the screen when it commits.
+    if (isLocked.current) return;
+
     function discardChanges(): void {
       setStatus('discarded');
       onDiscard?.();
@@ -105,7 +108,6 @@ export function useSaveForm<Values extends FormikValues>({
   return {
     values,
     errors,
-    dirty,
     hasUnsavedChanges,
     setValues,
     setField: setFieldValue,

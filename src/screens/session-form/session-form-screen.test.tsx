@@ -54,6 +54,19 @@ describe('Save', () => {
     expect(saveToasts).toHaveLength(1);
     expect(database.selectRows('SELECT landed FROM attempt')).toEqual([{ landed: 1 }]);
   });
+
+  it('offers no Discard once it has started', async () => {
+    const { database, services } = await renderNewSession();
+    await addIndyOnFlatBox();
+    const resumeDatabase = pauseDatabase(database);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Cancel');
+    resumeDatabase();
+    await screen.findByRole('button', { name: 'Edit layout' });
+
+    expect(services.showConfirmation).not.toHaveBeenCalled();
+  });
 });
 
 describe('field errors', () => {
