@@ -72,5 +72,11 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  title: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET.regular, justifyContent: 'center' },
+  // No flexShrink: Yoga ignores the flexBasis of a row's only child that both grows and shrinks.
+  title: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET.regular,
+    justifyContent: 'center',
+  },
 });

@@ -1,5 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { DatePicker } from './date-picker';
 
@@ -7,7 +8,15 @@ jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
 
 /** Returns the props that the library's picker receives. */
 async function renderDatePicker(handlers = {}) {
-  await render(<DatePicker value="2027-01-02" maximumDate="2027-01-07" {...handlers} />);
+  await render(
+    <DatePicker
+      value="2027-01-02"
+      maximumDate="2027-01-07"
+      onSelect={jest.fn()}
+      onDismiss={jest.fn()}
+      {...handlers}
+    />,
+  );
   return jest.mocked(DateTimePicker).mock.lastCall[0];
 }
 
@@ -30,6 +39,15 @@ it('reports the local date of the picked instant', async () => {
   onValueChange({}, new Date('2026-12-31T23:30:00'));
 
   expect(onSelect).toHaveBeenCalledWith('2026-12-31');
+});
+
+it('closes after a selection only on Android', async () => {
+  const onDismiss = jest.fn();
+  const { onValueChange } = await renderDatePicker({ onDismiss });
+
+  onValueChange({}, new Date('2026-12-31T12:00:00'));
+
+  expect(onDismiss).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
 });
 
 it('reports a dismissal', async () => {

@@ -15,6 +15,13 @@ export function DatePicker({
   onDismiss,
 }: DatePickerProps): ReactNode {
   const colors = useColors();
+
+  function selectInstant(instant: Date): void {
+    onSelect(getLocalDate(instant));
+    // The iOS calendar stays open: it also reports a value when its month or year wheel turns.
+    if (Platform.OS === 'android') onDismiss();
+  }
+
   return (
     <DateTimePicker
       mode="date"
@@ -22,7 +29,7 @@ export function DatePicker({
       accentColor={colors.accent}
       value={DateTime.fromISO(value).set({ hour: 12 }).toJSDate()}
       maximumDate={DateTime.fromISO(maximumDate).endOf('day').toJSDate()}
-      onValueChange={(_event, instant) => onSelect(getLocalDate(instant))}
+      onValueChange={(_event, instant) => selectInstant(instant)}
       onDismiss={onDismiss}
     />
   );

@@ -4,6 +4,7 @@ import { Field } from '../../components/form/field';
 import { SelectButton } from '../../components/form/select-button';
 import { formatDate, getLocalDate } from '../../domain/dates';
 import type { IsoDate } from '../../domain/model';
+import type { DatePickerProps } from '../../services/services';
 import { useServices } from '../../services/services-context';
 
 type DateFieldProps = {
@@ -12,35 +13,25 @@ type DateFieldProps = {
   onChange: (date: IsoDate) => void;
 };
 
-export function DateField({ value, error, onChange }: DateFieldProps): ReactNode {
+/** Offers the dates up to the day on which it mounts. */
+function PastDatePicker(props: Omit<DatePickerProps, 'maximumDate'>): ReactNode {
   const { DatePicker, getCurrentTime } = useServices();
-  // Null while the picker is closed. Today is read when it opens.
-  const [maximumDate, setMaximumDate] = useState<IsoDate | null>(null);
+  const [today] = useState(() => getLocalDate(getCurrentTime()));
+  return <DatePicker {...props} maximumDate={today} />;
+}
 
-  function closePicker(): void {
-    setMaximumDate(null);
-  }
-
-  function selectDate(date: IsoDate): void {
-    closePicker();
-    onChange(date);
-  }
-
+export function DateField({ value, error, onChange }: DateFieldProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <Field label="Date" error={error}>
       <SelectButton
         label="Date"
         value={formatDate(value)}
         hasError={error !== undefined}
-        onPress={() => setMaximumDate(maximumDate ? null : getLocalDate(getCurrentTime()))}
+        onPress={() => setIsOpen(!isOpen)}
       />
-      {maximumDate !== null && (
-        <DatePicker
-          value={value}
-          maximumDate={maximumDate}
-          onSelect={selectDate}
-          onDismiss={closePicker}
-        />
+      {isOpen && (
+        <PastDatePicker value={value} onSelect={onChange} onDismiss={() => setIsOpen(false)} />
       )}
     </Field>
   );

@@ -53,6 +53,12 @@ export function SessionForm({ data }: { data: SessionFormData }): ReactNode {
   const form = useSessionForm(initialData, scrollToFirstError);
   const { values, errors, setValues } = form;
 
+  function openPicker(target: PickerTarget): void {
+    // Notes would otherwise regain focus when the picker closes, and scroll away from the row.
+    Keyboard.dismiss();
+    setPickerTarget(target);
+  }
+
   function changeRow(rowId: string, change: Partial<AttemptRow>): void {
     void setValues((currentValues) => updateAttemptRow(currentValues, rowId, change));
   }
@@ -97,7 +103,7 @@ export function SessionForm({ data }: { data: SessionFormData }): ReactNode {
                   featureName={features.find((feature) => feature.id === row.featureId)?.name}
                   trickError={getIn(errors, `attempts[${index}].trick`)}
                   featureError={getIn(errors, `attempts[${index}].featureId`)}
-                  onOpenPicker={setPickerTarget}
+                  onOpenPicker={openPicker}
                   onChange={changeRow}
                   onRemove={removeRow}
                   onExpand={scrollRowIntoView}

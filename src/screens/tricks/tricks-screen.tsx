@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/button';
+import { Card } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
 import { QueryContent } from '../../components/query-content';
 import { ScreenHeader } from '../../components/screen-header';
+import { ScrollContent } from '../../components/scroll-content';
 import { SegmentedControl } from '../../components/segmented-control';
+import { Text } from '../../components/text';
 import { VirtualList } from '../../components/virtual-list';
 import type { TrickStats } from '../../database/tricks';
 import { searchTricks } from '../../domain/trick-search';
@@ -49,12 +51,13 @@ function TrickGrid({ tricks }: { tricks: TrickStats[] }): ReactNode {
         />
       </View>
       {visibleTricks.length === 0 ? (
-        <EmptyState
-          icon={SearchX}
-          title="No match"
-          message="None of your tricks goes by that name."
-          action={{ label: 'Add it as a trick', onPress: () => openTrickForm(searchText.trim()) }}
-        />
+        // Not an EmptyState, whose centred button the keyboard would cover.
+        <ScrollContent>
+          <Card gap="md">
+            <Text color="secondaryText">None of your tricks goes by that name.</Text>
+            <Button label="Add it as a trick" onPress={() => openTrickForm(searchText.trim())} />
+          </Card>
+        </ScrollContent>
       ) : (
         <VirtualList
           // A new key resets the scroll offset, so that the first tiles of the new order are visible.
@@ -78,7 +81,7 @@ export function TricksScreen(): ReactNode {
   return (
     <>
       <ScreenHeader title="Tricks" subtitle={subtitle}>
-        <Button label="Add trick" variant="tonal" size="compact" onPress={openTrickForm} />
+        <Button label="Add trick" variant="tonal" size="compact" onPress={() => openTrickForm()} />
       </ScreenHeader>
       <QueryContent query={query}>
         {(tricks) =>
@@ -87,7 +90,7 @@ export function TricksScreen(): ReactNode {
               icon={LayoutGrid}
               title="No tricks yet"
               message="Every trick you log gets a tile with its land rate and best mark."
-              action={{ label: 'Add your first trick', onPress: openTrickForm }}
+              action={{ label: 'Add your first trick', onPress: () => openTrickForm() }}
             />
           ) : (
             <TrickGrid tricks={tricks} />
