@@ -32,6 +32,7 @@ module.exports = defineConfig([
   {
     linterOptions: { noInlineConfig: true },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

@@ -101,7 +101,7 @@ test('no row moves when results, the last action and the quality marks appear', 
   await expect(page.getByText('12 of 12 landed today')).toBeVisible();
   await tapButton(page, 'Add a mark');
 
-  await expect(getButton(page, '10')).toBeVisible();
+  await expect(page.getByRole('radio', { name: '10' })).toBeVisible();
   expect(await getBoundingBoxes(getButton(page, 'Landed'))).toEqual(initialBoxes);
 });
 

@@ -8,7 +8,7 @@ import { useColors } from '../theme/use-colors';
 type TextProps = NativeTextProps & {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'center';
 };
 
 export function Text({

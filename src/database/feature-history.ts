@@ -1,10 +1,14 @@
-import type { AttemptCounts, AttemptStats, Feature, IsoDate } from '../domain/model';
+import {
+  type AttemptCounts,
+  type AttemptStats,
+  type Feature,
+  type IsoDate,
+  RECENT_FEATURE_ATTEMPT_COUNT,
+} from '../domain/model';
 import { compareByName } from '../domain/text';
 import { ATTEMPT_STATS_COLUMNS, listRecentAttempts, type RecentAttempt } from './attempts';
 import { findFeature } from './features';
 import type { Reader } from './transaction';
-
-const RECENT_ATTEMPT_COUNT = 5;
 
 type FeatureTrick = AttemptCounts & { id: string; name: string };
 
@@ -49,6 +53,11 @@ export async function getFeatureHistory(
     today: reader.today,
     stats: await getFeatureStats(reader, featureId),
     tricks: await listFeatureTricks(reader, featureId),
-    recentAttempts: await listRecentAttempts(reader, 'featureId', featureId, RECENT_ATTEMPT_COUNT),
+    recentAttempts: await listRecentAttempts(
+      reader,
+      'featureId',
+      featureId,
+      RECENT_FEATURE_ATTEMPT_COUNT,
+    ),
   };
 }

@@ -37,6 +37,9 @@ export const MARKS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 /** Side length of the square map canvas, in the units of `Feature.x` and `Feature.y`. */
 export const CANVAS_SIZE = 1000;
 
+/** The number of attempts that the feature sheet lists. */
+export const RECENT_FEATURE_ATTEMPT_COUNT = 5;
+
 export type Point = { x: number; y: number };
 
 export type Spot = {

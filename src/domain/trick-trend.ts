@@ -5,12 +5,13 @@ export type TrickTrend = 'new' | 'learning' | 'holding' | 'slipping';
 /** The number of a trick's last attempts that count as recent. */
 export const TREND_WINDOW_SIZE = 10;
 
-const MIN_ATTEMPT_COUNT = 4;
-const HOLDING_PERCENTAGE = 70;
+export const MIN_TREND_ATTEMPT_COUNT = 4;
+export const HOLDING_PERCENTAGE = 70;
 
 function isHolding({ attemptCount, landingCount }: AttemptCounts): boolean {
   return (
-    attemptCount >= MIN_ATTEMPT_COUNT && 100 * landingCount >= HOLDING_PERCENTAGE * attemptCount
+    attemptCount >= MIN_TREND_ATTEMPT_COUNT &&
+    100 * landingCount >= HOLDING_PERCENTAGE * attemptCount
   );
 }
 
@@ -19,7 +20,7 @@ export function calculateTrickTrend(
   allTime: AttemptCounts,
   recentLandingCount: number,
 ): TrickTrend {
-  if (allTime.attemptCount < MIN_ATTEMPT_COUNT) return 'new';
+  if (allTime.attemptCount < MIN_TREND_ATTEMPT_COUNT) return 'new';
   const recent = {
     attemptCount: Math.min(allTime.attemptCount, TREND_WINDOW_SIZE),
     landingCount: recentLandingCount,

@@ -32,8 +32,9 @@ export async function pickFile(): Promise<PickedFile | null> {
 
   // iOS returns a copy in the app's temporary directory. Android returns the rider's own file.
   if (Platform.OS === 'ios') return wrapTemporaryCopy(name, file);
-  if (size)
+  if (size) {
     return { name, byteCount: size, readBytes: () => file.bytes(), release: () => undefined };
+  }
 
   // A cloud provider may report no size. A copy gives the size without loading the file.
   const copy = new File(createEmptyCacheDirectory('picked-files'), 'copy');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING } from '../../theme/dimensions';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/dimensions';
 import { useColors } from '../../theme/use-colors';
 import { Row } from '../flex';
 import { Text } from '../text';
@@ -17,6 +17,7 @@ export type ChipGroupProps<Value> = {
   renderIcon?: (value: Value) => ReactNode;
   /** Lays the chips out in equal columns. Without it they wrap by the width of their labels. */
   columnCount?: number;
+  size?: keyof typeof TOUCH_TARGET;
 };
 
 /** A single choice among a few values, each one tap away. */
@@ -28,6 +29,7 @@ export function ChipGroup<Value extends string | number | boolean>({
   getLabel = String,
   renderIcon,
   columnCount,
+  size = 'regular',
 }: ChipGroupProps<Value>): ReactNode {
   const colors = useColors();
   return (
@@ -48,6 +50,7 @@ export function ChipGroup<Value extends string | number | boolean>({
               {
                 // With the gaps, one more chip of this width does not fit in the row.
                 flexBasis: columnCount ? `${100 / (columnCount + 1)}%` : 'auto',
+                minHeight: TOUCH_TARGET[size],
                 backgroundColor: isSelected ? colors.accent : colors.surface,
                 borderColor: isSelected ? colors.accent : colors.controlBorder,
               },

@@ -11,7 +11,7 @@ import { useFeatureRemoval } from './use-feature-removal';
 
 /** The forms replace the sheet: iOS would present a screen pushed from it inside the sheet. */
 export function FeatureActions({ feature }: { feature: Feature }): ReactNode {
-  const { retire, requestDeletion } = useFeatureRemoval(feature, router.back);
+  const { retireFeature, requestDeletion } = useFeatureRemoval(feature, router.back);
   const restoreFeature = useRestoreFeature();
   const isOnMap = feature.retiredAt === null;
   const params = { spotId: feature.spotId, featureId: feature.id };
@@ -33,7 +33,9 @@ export function FeatureActions({ feature }: { feature: Feature }): ReactNode {
           grow
           onPress={() => router.replace({ pathname: '/feature-form', params })}
         />
-        {isOnMap && <Button label="Retire" variant="plain" size="compact" grow onPress={retire} />}
+        {isOnMap && (
+          <Button label="Retire" variant="plain" size="compact" grow onPress={retireFeature} />
+        )}
         <Button
           label="Delete"
           variant="destructive"

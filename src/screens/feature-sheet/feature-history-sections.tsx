@@ -6,6 +6,7 @@ import { RecentAttemptRow } from '../../components/recent-attempt-row';
 import { Section } from '../../components/section';
 import { Text } from '../../components/text';
 import type { FeatureHistory } from '../../database/feature-history';
+import { RECENT_FEATURE_ATTEMPT_COUNT } from '../../domain/model';
 import { usePreferences } from '../../queries/preferences';
 
 export function FeatureHistorySections({ history }: { history: FeatureHistory }): ReactNode {
@@ -21,7 +22,7 @@ export function FeatureHistorySections({ history }: { history: FeatureHistory })
           No attempts here yet. The tricks you log on it will show up here.
         </Text>
       ) : (
-        <ListSection title="Last 5 attempts">
+        <ListSection title={`Last ${RECENT_FEATURE_ATTEMPT_COUNT} attempts`}>
           {recentAttempts.map((attempt) => (
             <RecentAttemptRow
               key={attempt.id}

@@ -4,14 +4,14 @@ import type { AttemptStats, Feature } from '../../domain/model';
 import { useDeleteFeature, useGetFeatureStats, useRetireFeature } from '../../queries/features';
 import { useServices } from '../../services/services-context';
 
-type FeatureRemoval = { retire: () => void; requestDeletion: () => void };
+type FeatureRemoval = { retireFeature: () => void; requestDeletion: () => void };
 
 /** The two ways to take `feature` off the map. `onRemoved` runs after either has committed. */
 export function useFeatureRemoval(feature: Feature, onRemoved: () => void): FeatureRemoval {
   const { showToast } = useServices();
   const confirmDeletion = useConfirmDeletion();
   const getFeatureStats = useGetFeatureStats();
-  const retireFeature = useRetireFeature();
+  const retirement = useRetireFeature();
   const deleteFeature = useDeleteFeature();
 
   function finishRemoval(message: string): void {
@@ -19,8 +19,8 @@ export function useFeatureRemoval(feature: Feature, onRemoved: () => void): Feat
     onRemoved();
   }
 
-  function retire(): void {
-    retireFeature.mutate(feature.id, { onSuccess: () => finishRemoval('Feature retired') });
+  function retireFeature(): void {
+    retirement.mutate(feature.id, { onSuccess: () => finishRemoval('Feature retired') });
   }
 
   function confirmFeatureDeletion({ attemptCount }: AttemptStats): void {
@@ -28,12 +28,14 @@ export function useFeatureRemoval(feature: Feature, onRemoved: () => void): Feat
     confirmDeletion(
       formatDeletionQuestion(feature.name, attemptCount),
       () => deleteFeature.mutate(feature.id, { onSuccess: () => finishRemoval('Feature deleted') }),
-      feature.retiredAt === null ? { label: 'Retire', explanation, onPress: retire } : undefined,
+      feature.retiredAt === null
+        ? { label: 'Retire', explanation, onPress: retireFeature }
+        : undefined,
     );
   }
 
   return {
-    retire,
+    retireFeature,
     requestDeletion: () =>
       getFeatureStats.mutate(feature.id, { onSuccess: confirmFeatureDeletion }),
   };

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pressRowButton, renderQuickLog } from '../../../test/quick-log-screen';
 import { spyOnRenders } from '../../../test/render-spy';
 import { pauseDatabase } from '../../../test/test-database';
-import { pressButton } from '../../../test/user-actions';
+import { pressButton, selectChip } from '../../../test/user-actions';
 import { QuickLogCard } from './quick-log-card';
 
 const SELECT_ATTEMPTS =
@@ -171,7 +171,7 @@ describe('the quality mark', () => {
     await screen.findByText('2 of 2 landed today');
 
     await pressButton('Add a mark');
-    await pressButton('8');
+    await selectChip('8');
     await screen.findByText('Mark 8');
 
     expect(database.selectRows('SELECT quality FROM attempt ORDER BY sequence')).toEqual([
@@ -184,7 +184,7 @@ describe('the quality mark', () => {
     const { database } = await renderQuickLog();
     await pressRowButton('Indy', 'Landed');
     await pressButton('Add a mark');
-    await pressButton('8');
+    await selectChip('8');
 
     await pressButton('Mark 8');
     await pressButton('No mark');

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
-import { Row } from '../../components/flex';
+import { ChipGroup } from '../../components/form/chip-group';
 import { MARKS } from '../../domain/model';
 import { SPACING } from '../../theme/dimensions';
 import { useColors } from '../../theme/use-colors';
@@ -14,29 +14,18 @@ type QualityPanelProps = { quality: number | null; onSelect: (quality: number | 
 export function QualityPanel({ quality, onSelect }: QualityPanelProps): ReactNode {
   const colors = useColors();
   return (
-    <Card
-      role="group"
-      accessibilityLabel="Quality mark"
-      gap="xs"
-      style={[styles.panel, { borderColor: colors.accent }]}
-    >
+    <Card gap="xs" style={[styles.panel, { borderColor: colors.accent }]}>
       {quality !== null && (
         <Button label="No mark" variant="plain" size="large" onPress={() => onSelect(null)} />
       )}
-      <Row wrap style={styles.marks}>
-        {MARKS.map((mark) => (
-          <Button
-            key={mark}
-            label={String(mark)}
-            accessibilityHint="Quality mark"
-            variant={mark === quality ? 'primary' : 'tonal'}
-            size="large"
-            grow
-            onPress={() => onSelect(mark)}
-            style={styles.mark}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label="Quality mark"
+        values={MARKS}
+        columnCount={5}
+        size="large"
+        selectedValue={quality}
+        onSelect={onSelect}
+      />
     </Card>
   );
 }
@@ -51,7 +40,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderWidth: 2,
   },
-  marks: { gap: 6 },
-  // With the gaps, five buttons of this width fit in a line.
-  mark: { flexBasis: '17%', paddingHorizontal: 0 },
 });

@@ -113,7 +113,7 @@ describe('Done', () => {
     await screen.findByText('1 of 1 landed today');
     database.clock.setTime('2027-01-08T00:00:01');
     await pressButton('Add a mark');
-    await pressButton('8');
+    await selectChip('8');
     await screen.findByText('No attempts today');
 
     await pressButton('Done');

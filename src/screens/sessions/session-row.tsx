@@ -13,9 +13,11 @@ import type { SessionSummary } from '../../database/sessions';
 import { formatDate } from '../../domain/dates';
 import { formatDeletionQuestion, formatLandingCount } from '../../domain/labels';
 import { useDeleteSession } from '../../queries/sessions';
+import { useServices } from '../../services/services-context';
 import { SPACING } from '../../theme/dimensions';
 
 export function SessionRow({ session }: { session: SessionSummary }): ReactNode {
+  const { showToast } = useServices();
   const confirmDeletion = useConfirmDeletion();
   const deleteSession = useDeleteSession();
   const date = formatDate(session.date);
@@ -23,7 +25,9 @@ export function SessionRow({ session }: { session: SessionSummary }): ReactNode 
 
   function confirmSessionDeletion(): void {
     confirmDeletion(formatDeletionQuestion(`the session of ${date}`, session.attemptCount), () =>
-      deleteSession.mutate(session.id),
+      deleteSession.mutate(session.id, {
+        onSuccess: () => showToast('Session deleted', 'success'),
+      }),
     );
   }
 

@@ -40,7 +40,7 @@ export function SpotCard({ spot, rounding, onActivated }: SpotCardProps): ReactN
     const sessions = formatCount(counts.sessionCount, 'session');
     const attempts = formatCount(counts.attemptCount, 'attempt');
     confirmDeletion(`Delete ${spot.name}, its ${features}, ${sessions} and ${attempts}?`, () =>
-      deleteSpot.mutate(spot.id),
+      deleteSpot.mutate(spot.id, { onSuccess: () => showToast('Spot deleted', 'success') }),
     );
   }
 

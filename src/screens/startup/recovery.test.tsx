@@ -41,8 +41,9 @@ async function openConnection() {
 }
 
 async function archiveDatabase() {
-  if (countOpenConnections() > 0)
+  if (countOpenConnections() > 0) {
     throw new Error('archiveDatabase was called with an open connection');
+  }
   renameSync(databasePath, archivePath);
 }
 

@@ -6,15 +6,19 @@ import { Column, Row } from '../../components/flex';
 import { Text } from '../../components/text';
 import type { TrickDetails } from '../../database/trick-details';
 import { formatDate } from '../../domain/dates';
-import type { TrickTrend } from '../../domain/trick-trend';
+import {
+  HOLDING_PERCENTAGE,
+  MIN_TREND_ATTEMPT_COUNT,
+  type TrickTrend,
+} from '../../domain/trick-trend';
 import { DifficultyMeter } from '../tricks/difficulty-meter';
 import { TrendBadge } from '../tricks/trend-badge';
 
 function explainTrend({ trick, recentAttempts }: TrickDetails): string {
   const recentResult = `${trick.recentLandingCount} of the last ${recentAttempts.length} landed.`;
   const explanations: Record<TrickTrend, string> = {
-    new: 'Recent form shows after 4 attempts.',
-    learning: `${recentResult} At 70% it is holding.`,
+    new: `Recent form shows after ${MIN_TREND_ATTEMPT_COUNT} attempts.`,
+    learning: `${recentResult} At ${HOLDING_PERCENTAGE}% it is holding.`,
     holding: recentResult,
     slipping: `${recentResult} Before that it was holding.`,
   };

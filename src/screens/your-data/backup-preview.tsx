@@ -71,7 +71,7 @@ function RestoreForm({
       </ScrollContent>
       <PreviewFooter
         task={task}
-        action={{ label: 'Restore', onPress: () => task.start(LABELS, restoreBackup) }}
+        action={{ label: 'Restore', onPress: () => task.startOperation(LABELS, restoreBackup) }}
         onClose={onClose}
       >
         {onBackUp && (

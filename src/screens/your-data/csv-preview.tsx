@@ -35,7 +35,7 @@ export function CsvPreview({ fileName, content, onClose }: PreviewProps<CsvConte
 
   function selectDateOrder(dateOrder: DateOrder): void {
     const orderedTable = { ...table, dateOrder };
-    task.start(CHECK_LABELS, async (reportProgress) => {
+    task.startOperation(CHECK_LABELS, async (reportProgress) => {
       const newPlan = await previewImport.mutateAsync({ table: orderedTable, reportProgress });
       setContent({ table: orderedTable, plan: newPlan });
     });
@@ -66,7 +66,10 @@ export function CsvPreview({ fileName, content, onClose }: PreviewProps<CsvConte
       )}
     </>
   );
-  const importAction = { label: 'Import', onPress: () => task.start(IMPORT_LABELS, importRows) };
+  const importAction = {
+    label: 'Import',
+    onPress: () => task.startOperation(IMPORT_LABELS, importRows),
+  };
   return (
     <>
       {plan ? (

@@ -44,7 +44,7 @@ export function SpotPreview({
       />
       <PreviewFooter
         task={task}
-        action={{ label: 'Import', onPress: () => task.start(LABELS, importLayout) }}
+        action={{ label: 'Import', onPress: () => task.startOperation(LABELS, importLayout) }}
         onClose={onClose}
       />
     </>

@@ -26,5 +26,5 @@ export function useBackUp(task: FileTask): () => void {
     });
   }
 
-  return () => task.start(LABELS, shareBackup);
+  return () => task.startOperation(LABELS, shareBackup);
 }

@@ -12,7 +12,7 @@ export function useExportCsv(task: FileTask): () => void {
   const { shareFile } = useServices();
   const createCsvFile = useCreateCsvFile();
   return () =>
-    task.start(LABELS, (reportProgress) =>
+    task.startOperation(LABELS, (reportProgress) =>
       createCsvFile.mutateAsync(reportProgress).then(shareFile),
     );
 }

@@ -41,5 +41,5 @@ export function useFilePreview<Content>(
     setPreviewProps({ fileName: file.name, content, onClose: () => setPreviewProps(null) });
   }
 
-  return { openFile: () => task.start(LABELS, pickAndParseFile), previewProps };
+  return { openFile: () => task.startOperation(LABELS, pickAndParseFile), previewProps };
 }

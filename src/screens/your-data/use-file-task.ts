@@ -14,7 +14,10 @@ export type FileTask = {
   progress: { label: string; fraction: number } | null;
   errorMessage: string | undefined;
   /** Does nothing while another operation runs. */
-  start: (labels: TaskLabels, operation: (reportProgress: ReportProgress) => Promise<void>) => void;
+  startOperation: (
+    labels: TaskLabels,
+    operation: (reportProgress: ReportProgress) => Promise<void>,
+  ) => void;
 };
 
 /** Awaiting promises alone runs only microtasks, between which React does not render. */
@@ -29,7 +32,10 @@ export function useFileTask(): FileTask {
   // A ref, because a second press can arrive before React renders the state of the first.
   const isRunning = useRef(false);
 
-  const start: FileTask['start'] = ({ progressLabel, failureMessage }, operation) => {
+  const startOperation: FileTask['startOperation'] = (
+    { progressLabel, failureMessage },
+    operation,
+  ) => {
     const reportProgress: ReportProgress = (fraction) => {
       setProgress({ label: progressLabel, fraction });
       return yieldToEventLoop();
@@ -49,5 +55,5 @@ export function useFileTask(): FileTask {
       });
   };
 
-  return { progress, errorMessage, start };
+  return { progress, errorMessage, startOperation };
 }
