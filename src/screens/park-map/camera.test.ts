@@ -39,8 +39,19 @@ it('fits the outermost features inside the padding', () => {
 
   const camera = fitCamera(features, VIEWPORT);
 
-  expect(convertToScreen(features[0], camera, VIEWPORT).y).toBeCloseTo(76);
-  expect(convertToScreen(features[1], camera, VIEWPORT).y).toBeCloseTo(424);
+  expect(convertToScreen(features[0], camera, VIEWPORT).y).toBeCloseTo(52);
+  expect(convertToScreen(features[1], camera, VIEWPORT).y).toBeCloseTo(448);
+});
+
+it('keeps the rightmost fitted feature clear of the zoom buttons', () => {
+  const features = [
+    { x: 300, y: 500 },
+    { x: 800, y: 500 },
+  ];
+
+  const camera = fitCamera(features, VIEWPORT);
+
+  expect(convertToScreen(features[1], camera, VIEWPORT).x).toBeCloseTo(324);
 });
 
 it('centres an empty canvas', () => {

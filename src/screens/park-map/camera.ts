@@ -3,12 +3,20 @@ import { CANVAS_SIZE, type Point } from '../../domain/model';
 // A worklet can call only the worklets that are declared above it.
 
 const MIN_ZOOM = 0.5;
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
+
+export const MAX_SHAPE_SCALE = Math.sqrt(MAX_ZOOM);
 
 const MAX_FIT_ZOOM = 1.25;
 
-/** Space, in dp, around the canvas and around fitted features. It clears the zoom buttons. */
+/** Space, in dp, around the canvas and right of fitted features. It clears the zoom buttons. */
 const VIEW_PADDING = 76;
+
+/** Space, in dp, on the other three sides of fitted features. */
+const FIT_PADDING = 52;
+
+/** In dp. Shapes are smaller in a viewport whose longer side is below this. */
+const FULL_SIZE_VIEWPORT_LENGTH = 500;
 
 export type Size = { width: number; height: number };
 
@@ -27,9 +35,10 @@ export function getCanvasScale(zoom: number, viewport: Size): number {
 }
 
 /** Shapes grow more slowly than the canvas, so that zooming in separates neighbours. */
-export function getShapeScale(zoom: number): number {
+export function getShapeScale(zoom: number, viewport: Size): number {
   'worklet';
-  return Math.sqrt(zoom);
+  const viewportLength = Math.max(viewport.width, viewport.height);
+  return Math.sqrt(zoom * Math.min(viewportLength / FULL_SIZE_VIEWPORT_LENGTH, 1));
 }
 
 export function clampToCanvas(point: Point): Point {
@@ -105,11 +114,14 @@ export function fitCamera(canvasPoints: Point[], viewport: Size): Camera {
   const horizontal = calculateExtent(canvasPoints.map((point) => point.x));
   const vertical = calculateExtent(canvasPoints.map((point) => point.y));
   const scale = Math.min(
-    (viewport.width - 2 * VIEW_PADDING) / horizontal.length,
-    (viewport.height - 2 * VIEW_PADDING) / vertical.length,
+    (viewport.width - FIT_PADDING - VIEW_PADDING) / horizontal.length,
+    (viewport.height - 2 * FIT_PADDING) / vertical.length,
   );
   const zoom = clampNumber(scale / getCanvasScale(1, viewport), MIN_ZOOM, MAX_FIT_ZOOM);
-  return panCamera({ x: horizontal.center, y: vertical.center, zoom }, { x: 0, y: 0 }, viewport);
+  const sideMargin = (viewport.width - horizontal.length * getCanvasScale(zoom, viewport)) / 2;
+  const leftShift = clampNumber(VIEW_PADDING - sideMargin, 0, (VIEW_PADDING - FIT_PADDING) / 2);
+  const centeredCamera = { x: horizontal.center, y: vertical.center, zoom };
+  return panCamera(centeredCamera, { x: -leftShift, y: 0 }, viewport);
 }
 
 export function isPointVisible(canvasPoint: Point, camera: Camera, viewport: Size): boolean {

@@ -14,7 +14,7 @@ import { formatTypeAndRisk } from '../../domain/labels';
 import type { Risk } from '../../domain/model';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/dimensions';
 import { useColors } from '../../theme/use-colors';
-import { type Camera, convertToScreen, getShapeScale, MAX_ZOOM, type Size } from './camera';
+import { type Camera, convertToScreen, getShapeScale, MAX_SHAPE_SCALE, type Size } from './camera';
 import { calculateRotatedSize, LABEL_GAP, LABEL_WIDTH } from './label-layout';
 import type { FeatureDrag } from './use-map-gestures';
 
@@ -25,7 +25,7 @@ const BADGE_SIZE = 17;
 
 // Android rasterizes an Svg at its layout size, so each shape is laid out at its largest size and
 // only ever scaled down.
-const LAYOUT_SCALE = getShapeScale(MAX_ZOOM);
+const LAYOUT_SCALE = MAX_SHAPE_SCALE;
 
 type FeatureMarkerProps = {
   feature: SpotFeature;
@@ -64,17 +64,20 @@ export function FeatureMarker({
     return { transform: [{ translateX: center.x }, { translateY: center.y }] };
   });
   const shapeStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: getShapeScale(zoom.get()) / LAYOUT_SCALE }, { rotate: `${rotation}deg` }],
+    transform: [
+      { scale: getShapeScale(zoom.get(), viewport) / LAYOUT_SCALE },
+      { rotate: `${rotation}deg` },
+    ],
   }));
   const badgeStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: (width * getShapeScale(zoom.get()) + BADGE_SIZE) / 2 + 1 },
-      { translateY: (-height * getShapeScale(zoom.get())) / 2 },
+      { translateX: (width * getShapeScale(zoom.get(), viewport) + BADGE_SIZE) / 2 + 1 },
+      { translateY: (-height * getShapeScale(zoom.get(), viewport)) / 2 },
     ],
   }));
   const labelStyle = useAnimatedStyle(() => ({
     opacity: zoom.get() >= labelMinZoom ? 1 : 0,
-    transform: [{ translateY: (height * getShapeScale(zoom.get())) / 2 + LABEL_GAP }],
+    transform: [{ translateY: (height * getShapeScale(zoom.get(), viewport)) / 2 + LABEL_GAP }],
   }));
 
   return (

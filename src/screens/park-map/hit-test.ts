@@ -37,7 +37,7 @@ export function findHitTarget(
     .map((target) => {
       const center = convertToScreen(target, camera, viewport);
       const offset = { x: screenPoint.x - center.x, y: screenPoint.y - center.y };
-      const distance = calculateShapeDistance(target, offset, getShapeScale(camera.zoom));
+      const distance = calculateShapeDistance(target, offset, getShapeScale(camera.zoom, viewport));
       return { target, distance, centerDistance: Math.hypot(offset.x, offset.y) };
     })
     .filter((hit) => hit.distance <= HIT_DISTANCE)

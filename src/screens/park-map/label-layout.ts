@@ -60,7 +60,7 @@ export function calculateLabelMinZooms(
 
   for (const zoom of ZOOM_LEVELS) {
     const canvasScale = getCanvasScale(zoom, viewport);
-    const shapeScale = getShapeScale(zoom);
+    const shapeScale = getShapeScale(zoom, viewport);
     const layouts = markers.map(({ feature, shapeSize, labelSize }) => {
       const x = feature.x * canvasScale;
       const y = feature.y * canvasScale;
