@@ -30,6 +30,7 @@ type ButtonProps = {
   /** Shares the free space of a row with the other buttons that grow. */
   grow?: boolean;
   disabled?: boolean;
+  hitSlop?: ViewProps['hitSlop'];
   /** Names the object of the action, where a list repeats one label. */
   accessibilityHint?: string;
   style?: ViewProps['style'];

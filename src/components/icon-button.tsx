@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { RADIUS } from '../theme/dimensions';
@@ -15,6 +15,7 @@ type IconButtonProps = {
   /** Draws the button's own surface, for use outside a card. */
   isFilled?: boolean;
   disabled?: boolean;
+  hitSlop?: ViewProps['hitSlop'];
   accessibilityHint?: string;
 };
 

@@ -6,6 +6,9 @@ import { Button } from '../../components/button';
 import { IconButton } from '../../components/icon-button';
 import { ScreenHeader } from '../../components/screen-header';
 
+/** Extends the header's 48 dp buttons to the 64 dp of this screen's other touch targets. */
+const HIT_SLOP = { top: 8, bottom: 8 };
+
 type QuickLogHeaderProps = {
   spotName: string;
   /** The session whose mark and notes Done offers. Without one, Done only leaves the screen. */
@@ -29,7 +32,12 @@ export function QuickLogHeader({
 
   return isEditing ? (
     <ScreenHeader title="Edit line" subtitle={spotName}>
-      <Button label="Done" size="compact" onPress={() => onEditingChange(false)} />
+      <Button
+        label="Done"
+        hitSlop={HIT_SLOP}
+        size="compact"
+        onPress={() => onEditingChange(false)}
+      />
     </ScreenHeader>
   ) : (
     <ScreenHeader title="Quick log" subtitle={spotName}>
@@ -37,11 +45,18 @@ export function QuickLogHeader({
         <IconButton
           label="Edit line"
           icon={Pencil}
+          hitSlop={HIT_SLOP}
           color="accent"
           onPress={() => onEditingChange(true)}
         />
       )}
-      <Button label="Done" variant="tonal" size="compact" onPress={finishLogging} />
+      <Button
+        label="Done"
+        hitSlop={HIT_SLOP}
+        variant="tonal"
+        size="compact"
+        onPress={finishLogging}
+      />
     </ScreenHeader>
   );
 }
