@@ -29,6 +29,7 @@ test('a landed attempt survives a reload and sets the land rate and the score', 
   await tapButton(page, 'Flat box');
   await tapButton(page, 'Save');
   await expect(page.getByRole('status')).toHaveText('Session saved');
+  await expect(page).toHaveURL('/');
 
   await page.reload();
 
