@@ -1,5 +1,6 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { START_TIME, test } from './fixtures';
 import { getButton, openTab, tapButton } from './user-actions';
 
 async function pickFile(page: Page, buttonName: string, path: string) {
@@ -21,6 +22,7 @@ test('a backup moves an imported logbook to a new phone', async ({ page, browser
 
   // A new context shares no storage with the first.
   const newContext = await browser.newContext();
+  await newContext.clock.setSystemTime(START_TIME);
   const newPage = await newContext.newPage();
   await newPage.goto('/');
   await pickFile(newPage, 'Restore backup', backupPath);

@@ -1,5 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { test } from './fixtures';
 import { createFirstSpot, fillField, tapButton } from './user-actions';
 
 test.use({ viewport: { width: 320, height: 568 } });

@@ -1,5 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { test } from './fixtures';
 import { createFirstSpot, fillField, getButton, openTab, tapButton, tapChip } from './user-actions';
 
 test('a landed attempt survives a reload and sets the land rate and the score', async ({

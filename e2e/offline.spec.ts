@@ -1,5 +1,6 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { test } from './fixtures';
 import { getButton, openTab, tapButton } from './user-actions';
 
 /** Each link of the More tab, and a button of the screen that it opens. */

@@ -1,5 +1,6 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { test } from './fixtures';
 import { createFirstSpot, getButton, startTapCounter, tapButton, tapChip } from './user-actions';
 
 const TYPE_NAMES = ['Box', 'Rail', 'Kinked rail', 'Jump', 'Pipe', 'Wall', 'Other'];

@@ -1,5 +1,6 @@
-import { expect, type Locator, type Page, test } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
+import { test } from './fixtures';
 import { createFirstSpot, fillField, getButton, startTapCounter, tapButton } from './user-actions';
 
 /** In the order of the sample dataset's map. */

@@ -1,5 +1,6 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { test } from './fixtures';
 import { createFirstSpot, fillField, getButton, tapButton, tapChip } from './user-actions';
 
 /** The draft is written without visible feedback, so this reads the preview's stored SQLite file. */
