@@ -3,8 +3,8 @@ import type { EChartsOption } from 'echarts';
 import { parseIsoDate } from '../../domain/dates';
 import { calculateMonthOffset, formatMonth, type Season } from '../../domain/season';
 import type { SessionMark } from '../../domain/season-report';
+import { createChartStyles } from '../../theme/chart-styles';
 import type { Colors } from '../../theme/colors';
-import { TYPOGRAPHY } from '../../theme/typography';
 
 /** Above this number of sessions, full-size points would merge. */
 const MAX_SPARSE_SESSION_COUNT = 20;
@@ -23,8 +23,7 @@ export function createTimelineOption(
 ): EChartsOption {
   const startMonth = parseIsoDate(season.startDate).month;
   const isSparse = sessions.length <= MAX_SPARSE_SESSION_COUNT;
-  const labelStyle = { color: colors.secondaryText, fontSize: TYPOGRAPHY.small.fontSize };
-  const lineStyle = { color: colors.border };
+  const { labelStyle, lineStyle, lineSeries } = createChartStyles(colors);
   return {
     grid: { left: 24, right: 6, top: 8, bottom: 26 },
     xAxis: {
@@ -53,15 +52,10 @@ export function createTimelineOption(
       axisLabel: labelStyle,
     },
     series: {
-      type: 'line',
+      ...lineSeries,
       data: sessions.map(({ date, mark }) => [calculateMonthOffset(season, date), mark]),
-      color: colors.accent,
-      symbol: 'circle',
       symbolSize: isSparse ? 8 : 4,
       lineStyle: isSparse ? { width: 2 } : { width: 1, opacity: 0.35 },
-      // A point at mark 1 or 10 extends past the grid.
-      clip: false,
-      silent: true,
     },
   };
 }

@@ -9,8 +9,8 @@ import { formatRelativeDate } from '../../domain/dates';
 import { formatLandRate } from '../../domain/fraction';
 import type { IsoDate } from '../../domain/model';
 import { usePreferences } from '../../queries/preferences';
+import { createChartStyles } from '../../theme/chart-styles';
 import type { Colors } from '../../theme/colors';
-import { TYPOGRAPHY } from '../../theme/typography';
 import { useColors } from '../../theme/use-colors';
 
 function createLandRateOption(
@@ -18,7 +18,7 @@ function createLandRateOption(
   today: IsoDate,
   colors: Colors,
 ): EChartsOption {
-  const labelStyle = { color: colors.secondaryText, fontSize: TYPOGRAPHY.small.fontSize };
+  const { labelStyle, lineStyle, lineSeries } = createChartStyles(colors);
   const hasOnePoint = sessions.length === 1;
   return {
     grid: { left: 42, right: 6, top: 8, bottom: 26 },
@@ -41,19 +41,14 @@ function createLandRateOption(
       min: 0,
       max: 100,
       interval: 50,
-      splitLine: { lineStyle: { color: colors.border } },
+      splitLine: { lineStyle },
       axisLabel: { ...labelStyle, formatter: '{value}%' },
     },
     series: {
-      type: 'line',
+      ...lineSeries,
       data: sessions.map(({ landingCount, attemptCount }) => (100 * landingCount) / attemptCount),
-      color: colors.accent,
-      symbol: 'circle',
       symbolSize: 8,
       showAllSymbol: true,
-      // A point at 0% or 100% extends past the grid.
-      clip: false,
-      silent: true,
     },
   };
 }
