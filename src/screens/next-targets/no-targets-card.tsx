@@ -5,6 +5,7 @@ import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
 import type { Spot } from '../../domain/model';
+import { CONSISTENCY_LIMITS } from '../../domain/season-tally';
 import type { NoTargetsCause } from '../../domain/targets/next-targets';
 
 type PromptCardProps = { message: string; actionLabel: string; href: string };
@@ -29,6 +30,7 @@ export function NoSpotCard(): ReactNode {
 }
 
 export function NoTargetsCard({ cause, spot }: { cause: NoTargetsCause; spot: Spot }): ReactNode {
+  const { minLandRate, minAttemptCount } = CONSISTENCY_LIMITS;
   const prompts: Record<NoTargetsCause, PromptCardProps> = {
     noFeatures: {
       message: `${spot.name} has no features on its map. Add the ones you ride, starting with a low-risk box or jump.`,
@@ -41,7 +43,7 @@ export function NoTargetsCard({ cause, spot }: { cause: NoTargetsCause; spot: Sp
       href: `/features?spotId=${spot.id}`,
     },
     noAllowedTrick: {
-      message: `Nothing new is within safe reach at ${spot.name} yet. Keep riding your tricks: a land rate of 50% over 4 or more attempts opens up harder ones.`,
+      message: `Nothing new is within safe reach at ${spot.name} yet. Keep riding your tricks: a land rate of ${100 * minLandRate}% over ${minAttemptCount} or more attempts opens up harder ones.`,
       actionLabel: 'Open Quick log',
       href: `/quick-log?spotId=${spot.id}`,
     },
