@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { type ItemSection, ListContent } from '../../components/list-content';
-import { ListRow } from '../../components/list-row';
 import { Text } from '../../components/text';
+import { TrickRow } from '../../components/trick-row';
 import { createSynonymKey } from '../../domain/catalogue/catalogue';
 import type { TrickSelection } from '../../domain/model';
 import { createNameKey } from '../../domain/text';
@@ -44,11 +44,9 @@ export function TrickOptionList({
   function renderOption(option: TrickOption): ReactNode {
     const { id, name, difficulty } = option;
     return (
-      <ListRow
-        title={name}
+      <TrickRow
+        trick={option}
         subtitle={searchText === '' ? undefined : describeSearchResult(option, searchText)}
-        detail={`Difficulty ${difficulty}`}
-        trailing={null}
         onPress={() => onSelect({ id, name, difficulty })}
       />
     );

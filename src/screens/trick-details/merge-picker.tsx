@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 
 import { Column } from '../../components/flex';
 import { ListContent } from '../../components/list-content';
-import { ListRow } from '../../components/list-row';
 import { QueryContent } from '../../components/query-content';
 import { Text } from '../../components/text';
+import { TrickRow } from '../../components/trick-row';
 import type { Trick } from '../../domain/model';
 import { listSynonymousTricks, searchTricks } from '../../domain/trick-search';
 import { useTricks } from '../../queries/tricks';
@@ -39,11 +39,9 @@ export function MergePicker({ source, onSelect }: MergePickerProps): ReactNode {
               sections={[{ items: matches }]}
               getKey={(trick) => trick.id}
               renderRow={(trick) => (
-                <ListRow
-                  title={trick.name}
+                <TrickRow
+                  trick={trick}
                   subtitle={synonyms.includes(trick) ? 'Looks like the same trick' : undefined}
-                  detail={`Difficulty ${trick.difficulty}`}
-                  trailing={null}
                   onPress={() => onSelect(trick)}
                 />
               )}

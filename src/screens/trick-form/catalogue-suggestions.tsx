@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ListRow } from '../../components/list-row';
 import { ListSection } from '../../components/list-section';
+import { TrickRow } from '../../components/trick-row';
 import { listUnusedCatalogueTricks } from '../../domain/catalogue/catalogue';
 import type { Trick, TrickProperties } from '../../domain/model';
 import { searchTricks } from '../../domain/trick-search';
@@ -24,11 +24,9 @@ export function CatalogueSuggestions({
   return (
     <ListSection title="From the catalogue">
       {matches.slice(0, MAX_SUGGESTION_COUNT).map(({ name, difficulty }) => (
-        <ListRow
+        <TrickRow
           key={name}
-          title={name}
-          detail={`Difficulty ${difficulty}`}
-          trailing={null}
+          trick={{ name, difficulty }}
           onPress={() => onSelect({ name, difficulty })}
         />
       ))}
